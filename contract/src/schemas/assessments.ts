@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import { MAX_GRADE, MAX_STAFF_TEXT_LENGTH, MIN_GRADE } from '../limits';
+import { Count, Id, orNull, StorableString, Timestamp, Title } from './common';
+
+export const AssessmentStatus = z.enum(['open', 'submitted', 'graded']);
+export type AssessmentStatus = z.infer<typeof AssessmentStatus>;
+
+const Grade = z
+  .number('must be a number from 1.0 to 6.0')
+  .min(MIN_GRADE)
+  .max(MAX_GRADE)
+  .multipleOf(0.01, 'must have at most two decimal places');
+
+const fields = {
+  courseId: Id,
+  studentId: Id,
+  title: Title,
+  submittedAt: orNull(Timestamp),
+  status: AssessmentStatus,
+  grade: orNull(Grade),
+  points: orNull(Count),
+  maxPoints: orNull(Count),
+  comment: orNull(StorableString.trim().max(MAX_STAFF_TEXT_LENGTH)),
+  gradedAt: orNull(Timestamp),
+};
+
+export const AssessmentInput = z
+  .object(fields)
+  .refine(({ points, maxPoints }) => points === null || maxPoints === null || points <= maxPoints, {
+    path: ['points'],
+    error: 'must not exceed maxPoints',
+  });
+export type AssessmentInput = z.infer<typeof AssessmentInput>;
+
+export const Assessment = z.object({ id: Id, ...fields });
+export type Assessment = z.infer<typeof Assessment>;

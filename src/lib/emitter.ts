@@ -1,0 +1,19 @@
+export type Unsubscribe = () => void;
+
+export interface Emitter<T> {
+  on(listener: (event: T) => void): Unsubscribe;
+  emit(event: T): void;
+}
+
+export function createEmitter<T = void>(): Emitter<T> {
+  const listeners = new Set<(event: T) => void>();
+  return {
+    on(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emit(event) {
+      for (const listener of [...listeners]) listener(event);
+    },
+  };
+}
