@@ -1,0 +1,41 @@
+import type { BookletFormat } from '@fernleaf/contract';
+
+import type { ExtractedText } from './extract-text';
+import { PARSER_LIMITS, ParserLimitError, type ParserLimits } from './limits';
+import type { PreparedHtml } from './prepare-html';
+import { createProcessPool } from './process-pool';
+
+export { ParserLimitError, type ExtractedText, type PreparedHtml };
+
+export interface BookletParser {
+  /** Null if the file is not HTML. Rejects with `ParserLimitError` past a limit. */
+  prepareHtml(sourcePath: string, targetPath: string): Promise<PreparedHtml | null>;
+  /** For `html`, the path is that of a prepared file. */
+  extractText(format: BookletFormat, path: string): Promise<ExtractedText>;
+  /** Ends the processes. Work that is under way is rejected. */
+  close(): Promise<void>;
+}
+
+export function createBookletParser(limits: Partial<ParserLimits> = {}): BookletParser {
+  const { prepareSeconds, extractSeconds, memoryMb } = { ...PARSER_LIMITS, ...limits };
+  // Two pools, so that an upload never waits behind a slow extraction.
+  const uploads = createProcessPool({ seconds: prepareSeconds, memoryMb });
+  const extractions = createProcessPool({ seconds: extractSeconds, memoryMb });
+
+  return {
+    prepareHtml: (sourcePath, targetPath) => uploads.run('prepareHtml', sourcePath, targetPath),
+
+    async extractText(format, path) {
+      try {
+        return await extractions.run('extractText', format, path);
+      } catch (error) {
+        if (error instanceof ParserLimitError) return { status: 'unreadable', passages: [] };
+        throw error;
+      }
+    },
+
+    async close() {
+      await Promise.all([uploads.close(), extractions.close()]);
+    },
+  };
+}
