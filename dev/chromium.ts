@@ -14,10 +14,10 @@ const NO_BACKGROUND_NETWORKING = [
 ];
 
 function findChromium(): string | undefined {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidates = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
-    : PATH.split(delimiter).flatMap(folder => PROGRAM_NAMES.map(name => join(folder, name)));
+  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const candidates = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : folders.flatMap(folder => PROGRAM_NAMES.map(name => join(folder, name)));
   return candidates.find(candidate => existsSync(candidate));
 }
 

@@ -14,6 +14,8 @@ interface BookletWebViewProps extends BookletViewProps {
 
 // The WebView hands an address that is not on this list to the system, without asking us.
 const EVERY_ORIGIN = ['*'];
+// The number for 'normal', a word that only the iOS half of the library understands.
+const NORMAL_DECELERATION = 0.998;
 
 async function readPart(uri: string, offset: number, length: number): Promise<Uint8Array> {
   const handle = new File(uri).open(FileMode.ReadOnly);
@@ -63,6 +65,7 @@ export function BookletWebView({ source, script, ...props }: BookletWebViewProps
       allowFileAccess={isFile}
       allowsLinkPreview={false}
       dataDetectorTypes={['none']}
+      decelerationRate={NORMAL_DECELERATION}
       textZoom={100}
       originWhitelist={EVERY_ORIGIN}
       onShouldStartLoadWithRequest={({ url }) => url === address}

@@ -1,5 +1,3 @@
-import type { Place } from '@fernleaf/contract';
-
 import type {
   BookletViewHandle,
   BookletViewProps,
@@ -7,6 +5,7 @@ import type {
   PageStyle,
   Whereabouts,
 } from '@/device/booklet-views';
+import type { Place } from '@fernleaf/contract';
 
 import type { BookletListener } from './booklet-listener';
 

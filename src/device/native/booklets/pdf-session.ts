@@ -1,6 +1,5 @@
-import type { Place } from '@fernleaf/contract';
-
 import type { BookletViewHandle, ContentsEntry } from '@/device/booklet-views';
+import type { Place } from '@fernleaf/contract';
 
 import type { BookletListener } from './booklet-listener';
 

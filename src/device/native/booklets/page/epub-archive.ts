@@ -41,10 +41,12 @@ async function openArchive() {
     return size ? [{ href, size, cfiBase: item.cfiBase, isLinear: item.linear }] : [];
   });
 
-  // epub.js gives an EPUB 3's links from the package, and an EPUB 2's as they were written.
-  const linksFrom = navPath ? packagePath : resolveAddress(ncxPath, packagePath).href;
+  // epub.js roots an EPUB 3's links in the package's folder, and leaves an EPUB 2's as written.
+  const targetOf = href => navPath
+    ? resolveAddress(href.replace(/^\//, ''), packagePath)
+    : resolveAddress(href, resolveAddress(ncxPath, packagePath).href);
   const flatten = (items, depth) => items.flatMap(({ label, href, subitems }) => [
-    { title: tidy(label), depth, target: resolveAddress(href, linksFrom) },
+    { title: tidy(label), depth, target: targetOf(href) },
     ...flatten(subitems, depth + 1),
   ]);
 

@@ -4,11 +4,15 @@ const NEVER_SHOWN = 'script, iframe, frame, embed, meta, base, link, style';
 const CSS_IMPORT = /@import\s+(?:url\(\s*)?["']?([^"')\s;]+)[^;]*;/g;
 const CSS_URL = /url\(\s*["']?([^"')]+?)["']?\s*\)/g;
 
-function parseChapter(text) {
-  const strict = new DOMParser().parseFromString(text, 'application/xhtml+xml');
-  if (strict.body && !strict.querySelector('parsererror')) return strict;
+// The parser shapes the tree that CFIs count in, so it goes by the file's name, as the server's does.
+function parseChapter(text, href) {
   if (!/<(html|body|svg)[\s>]/i.test(text)) throw new Error('The chapter is damaged or encrypted.');
-  return new DOMParser().parseFromString(text, 'text/html');
+  const asHtml = () => new DOMParser().parseFromString(text, 'text/html');
+  const asXhtml = () => new DOMParser().parseFromString(text, 'application/xhtml+xml');
+  const [byName, otherwise] = /\.html?$/.test(href) ? [asHtml, asXhtml] : [asXhtml, asHtml];
+  const ifWhole = parsed =>
+    parsed.body?.hasChildNodes() && !parsed.querySelector('parsererror') ? parsed : null;
+  return ifWhole(byName()) ?? ifWhole(otherwise()) ?? asHtml();
 }
 
 function ownFile(archive, address, from) {
@@ -75,7 +79,7 @@ function disarm(body) {
 let chapterStyles = [];
 
 async function mountChapter(archive, href) {
-  const source = parseChapter(await archive.fileAt(href).async('string'));
+  const source = parseChapter(await archive.fileAt(href).async('string'), href);
   const body = source.querySelector('body');
   const styles = await collectStyles(archive, source, href);
   disarm(body);

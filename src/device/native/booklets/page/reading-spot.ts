@@ -18,17 +18,15 @@ function findAnchor(name) {
   return name ? (document.getElementById(name) ?? document.getElementsByName(name)[0]) : null;
 }
 
-function lastUpTo(elements, limit) {
-  return elements.findLast(
-    element => !(limit.compareDocumentPosition(element) & Node.DOCUMENT_POSITION_FOLLOWING)
-  );
-}
+const follows = (one, other) => other.compareDocumentPosition(one) & Node.DOCUMENT_POSITION_FOLLOWING;
+const lastUpTo = (elements, limit) => elements.findLast(element => !follows(element, limit));
 
 function createReadingSpot(onChange) {
   let paragraphs = [];
   let headings = [];
   let element = document.body;
   let shareRead = 0;
+  let gapAbove = GAP_ABOVE;
   let settled = {};
   let followTimer = null;
 
@@ -52,13 +50,21 @@ function createReadingSpot(onChange) {
     };
     element = paragraphs.find(reachesScreen) ?? paragraphs.findLast(isDrawn) ?? document.body;
     const { top, height } = element.getBoundingClientRect();
-    shareRead = (GAP_ABOVE - top) / Math.max(height, 1);
+    gapAbove = Math.max(top, GAP_ABOVE);
+    shareRead = (gapAbove - top) / Math.max(height, 1);
     settle();
+  }
+
+  // Links often lead to an empty or hidden marker.
+  function paragraphAt(marker) {
+    const drawn = paragraphs.filter(isDrawn);
+    const next = drawn.find(paragraph => paragraph.contains(marker) || follows(paragraph, marker));
+    return next ?? drawn.at(-1) ?? document.body;
   }
 
   function scrollToSpot() {
     const { top, height } = element.getBoundingClientRect();
-    scrollBy(0, top + Math.max(shareRead, 0) * height - GAP_ABOVE);
+    scrollBy(0, top + shareRead * height - gapAbove);
   }
 
   function restore() {
@@ -90,12 +96,13 @@ function createReadingSpot(onChange) {
       addEventListener('scroll', onScroll, { passive: true });
     },
 
-    // Without a target that can be seen, this shows the start of the document.
+    // Without a target, this shows the start of the document.
     show(target) {
       target?.closest('details')?.setAttribute('open', '');
-      shareRead = 0;
-      if (target?.getClientRects().length) {
-        element = target;
+      if (target) {
+        element = isDrawn(target) ? target : paragraphAt(target);
+        shareRead = 0;
+        gapAbove = GAP_ABOVE;
         scrollToSpot();
         settle();
       } else {

@@ -54,6 +54,7 @@ img, svg, video { max-width: 100% !important; object-fit: contain; }
 :where(img[width], svg[viewBox][width], video) { height: auto; }
 pre, table, math[display='block'] { max-width: 100% !important; overflow: auto hidden; }
 table:not([hidden]) { display: block; }
+p:has(math), div:has(> math) { overflow: auto hidden; }
 math[display='block'] { padding-block: 0.3em; }
 
 [data-dark-page] { color-scheme: dark; background: var(--reader-page) !important; }

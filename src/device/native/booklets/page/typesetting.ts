@@ -8,20 +8,42 @@ const readerSheet = document.createElement('style');
 readerSheet.textContent = ${JSON.stringify(STYLESHEET)};
 document.head.prepend(readerSheet);
 
+// Android's WebView would draw these formulas without their brackets and commas.
+function spellOutFences() {
+  for (const fence of document.querySelectorAll('mfenced')) {
+    const create = name => document.createElementNS(fence.namespaceURI, name);
+    const sign = textContent => (textContent ? [Object.assign(create('mo'), { textContent })] : []);
+    const separators = Array.from((fence.getAttribute('separators') ?? ',').replace(/\s/g, ''));
+    const items = Array.from(fence.children).flatMap((item, index) =>
+      index === 0 ? [item] : [...sign(separators[index - 1] ?? separators.at(-1)), item]
+    );
+    const row = create('mrow');
+    row.append(...sign(fence.getAttribute('open') ?? '('), ...items);
+    row.append(...sign(fence.getAttribute('close') ?? ')'));
+    fence.replaceWith(row);
+  }
+}
+
 // A booklet may size its text in any unit, so each element's own size is tied to the scale.
-function typeset() {
+function fitToPhone() {
   root.style.removeProperty('font-size');
   const elements = document.querySelectorAll('html, body, body :not(math *, svg *)');
   const measured = Array.from(elements, element => {
-    const { fontSize, lineHeight, position } = getComputedStyle(element);
-    return { style: element.style, fontSize, lineHeight, position };
+    const { fontSize, lineHeight, position, textAlign } = getComputedStyle(element);
+    return { style: element.style, fontSize, lineHeight, position, textAlign };
   });
-  for (const { style, fontSize, lineHeight, position } of measured) {
+  for (const { style, fontSize, lineHeight, position, textAlign } of measured) {
     const force = (property, value) => style?.setProperty(property, value, 'important');
     force('font-size', 'calc(' + fontSize + ' * var(--reader-scale))');
     if (lineHeight !== 'normal') force('line-height', parseFloat(lineHeight) / parseFloat(fontSize));
     if (position === 'fixed' || position === 'sticky') force('position', 'static');
+    if (textAlign === 'justify') force('text-align', 'start');
   }
+}
+
+function typeset() {
+  spellOutFences();
+  fitToPhone();
 }
 
 function brightnessOf(color) {
