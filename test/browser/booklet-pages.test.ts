@@ -7,10 +7,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import type { Place } from '@fernleaf/contract';
 import type { Browser, Page } from 'playwright-core';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-
-import type { Place } from '@fernleaf/contract';
 
 import { epub, FRONDS, html, PICTURE, prying, ROOTS, xhtml } from './booklets/fixtures';
 import { DARK, LIGHT, openPhone, openWebView, UPRIGHT } from './booklets/web-view';
@@ -103,6 +102,12 @@ describe.each([
       { title: 'Spores', depth: 1 },
     ]);
     await soon(topOfScreen).toBe('Spores');
+  });
+
+  it("names a section by its own heading from the section's very start", async () => {
+    const { moves } = await openWebView(page, await publish(), { initialPlace: at('spores') });
+
+    expect(moves[0].section).toBe('Spores');
   });
 
   it(`doubling an ${format}'s text size keeps the same paragraph`, async () => {

@@ -38,7 +38,7 @@ export const PDF_PAGE = `<!doctype html>
   async function open(uri) {
     const data = await (await fetch(uri)).arrayBuffer();
     const folders = { standardFontDataUrl: origin + '/pdfjs/standard_fonts/', wasmUrl: origin + '/pdfjs/wasm/' };
-    const pdf = await pdfjs.getDocument({ data, ...folders }).promise;
+    const pdf = await pdfjs.getDocument({ data, verbosity: 0, ...folders }).promise;
     for (let page = 1; page <= pdf.numPages; page++) addPage(await pdf.getPage(page));
     const outline = await readOutline(pdf, (await pdf.getOutline()) ?? []);
     tell({ type: 'loaded', pageCount: pdf.numPages, outline });

@@ -64,7 +64,7 @@ export function epub({ opening = '', css = '', files = {} as Record<string, stri
     'EPUB/images/100% fern.svg': PICTURE,
     [ROOTS]: xhtml(`<h1>Roots</h1>${opening}${paragraphs('Roots')}`, head),
     [FRONDS]: xhtml(
-      `<h1>Fronds</h1>${paragraphs('Fronds')}<h2 id="spores">Spores</h2>${paragraphs('Spores')}`,
+      `<h1>Fronds</h1>${paragraphs('Fronds')}<section id="spores"><h2>Spores</h2>${paragraphs('Spores')}</section>`,
       head
     ),
     ...files,
@@ -77,7 +77,7 @@ export function epub({ opening = '', css = '', files = {} as Record<string, stri
 export function html({ opening = '', css = '' } = {}) {
   return xhtml(
     `<h1>Roots</h1>${opening}${paragraphs('Roots')}<h1>Fronds</h1>${paragraphs('Fronds')}
-     <h2 id="spores">Spores</h2>${paragraphs('Spores')}`,
+     <section id="spores"><h2>Spores</h2>${paragraphs('Spores')}</section>`,
     `<meta charset="utf-8"/><style>${css}</style>`
   );
 }

@@ -1,13 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
 
+import type { Place } from '@fernleaf/contract';
 import type { Browser, Page } from 'playwright-core';
 
 import type { OpenedBooklet, OpenFailure, PageStyle, Whereabouts } from '@/device/booklet-views';
 import { EPUB_PAGE, EPUB_SCRIPT } from '@/device/native/booklets/page/epub-page';
 import { HTML_SCRIPT } from '@/device/native/booklets/page/html-page';
 import { createPageSession } from '@/device/native/booklets/page-session';
-import type { Place } from '@fernleaf/contract';
 
 export const LIGHT = {
   textScale: 1,

@@ -35,7 +35,8 @@ function createReadingSpot(onChange) {
     followTimer = null;
     settled = { scrollY, width: root.clientWidth };
     const range = document.scrollingElement.scrollHeight - innerHeight;
-    const heading = lastUpTo(headings, element);
+    const firstParagraph = paragraphs.find(paragraph => element.contains(paragraph));
+    const heading = lastUpTo(headings, firstParagraph ?? element);
     onChange({
       element,
       scrolled: range > 0 ? Math.min(Math.max(scrollY / range, 0), 1) : 1,

@@ -24,7 +24,7 @@ export const STYLESHEET = `
 :where(pre, code, kbd, samp) { font-family: ui-monospace, monospace; }
 :where(pre, :not(pre) > code) { font-size: 0.85em; -webkit-hyphens: none; hyphens: none; }
 :where(pre) { padding: 12px; border-radius: 8px; background: var(--reader-tint); }
-:where(table) { border-collapse: collapse; margin-block: 1em; }
+:where(table) { width: fit-content; border-collapse: collapse; margin-block: 1em; }
 :where(th, td) { padding: 6px 10px; border-bottom: 1px solid var(--reader-rule); }
 :where(th) { text-align: start; }
 
@@ -67,7 +67,7 @@ math[display='block'] { padding-block: 0.3em; }
     text-shadow: none !important;
   }
   :root[data-dark-page] body :is(a:any-link, a:any-link *) { color: var(--reader-link) !important; }
-  :root[data-dark-page] body :is(pre, th, aside) { background: var(--reader-tint) !important; }
+  :root[data-dark-page] body :is(pre, th) { background: var(--reader-tint) !important; }
   :root[data-dark-page] body mark { background: var(--reader-rule) !important; }
   /* Diagrams are mostly dark ink on nothing, so they keep a light ground. */
   html:root[data-dark-page] body :is(img, svg) {
