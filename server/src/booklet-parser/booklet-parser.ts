@@ -1,4 +1,6 @@
-import type { BookletFormat } from '@fernleaf/contract';
+import { stat } from 'node:fs/promises';
+
+import { MAX_HTML_BOOKLET_BYTES, MB, type BookletFormat } from '@fernleaf/contract';
 
 import type { ExtractedText } from './extract-text';
 import { PARSER_LIMITS, ParserLimitError, type ParserLimits } from './limits';
@@ -23,7 +25,14 @@ export function createBookletParser(limits: Partial<ParserLimits> = {}): Booklet
   const extractions = createProcessPool({ seconds: extractSeconds, memoryMb });
 
   return {
-    prepareHtml: (sourcePath, targetPath) => uploads.run('prepareHtml', sourcePath, targetPath),
+    async prepareHtml(sourcePath, targetPath) {
+      if ((await stat(sourcePath)).size > MAX_HTML_BOOKLET_BYTES) {
+        throw new ParserLimitError(
+          `An HTML booklet may have at most ${MAX_HTML_BOOKLET_BYTES / MB} MB.`
+        );
+      }
+      return uploads.run('prepareHtml', sourcePath, targetPath);
+    },
 
     async extractText(format, path) {
       try {

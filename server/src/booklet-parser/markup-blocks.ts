@@ -14,6 +14,7 @@ export interface MarkupBlock extends Pick<Block, 'text' | 'section' | 'startsSec
 
 const UNREAD_TAGS = new Set([
   'head',
+  'nav',
   'title',
   'script',
   'style',
@@ -56,9 +57,10 @@ export function findBlocks(document: Document, openSection: string): MarkupBlock
     if (UNREAD_TAGS.has(tag) || 'hidden' in element.attribs) return;
 
     const isBlock = BLOCK_TAGS.has(tag) && !inHeading;
+    const outerSteps = blockSteps;
     if (isBlock) {
       endBlock(false);
-      blockSteps = steps;
+      if (!isInBareRow(element)) blockSteps = steps;
     } else if (SPACED_TAGS.has(tag) || BLOCK_TAGS.has(tag)) {
       write(' ');
     }
@@ -73,10 +75,17 @@ export function findBlocks(document: Document, openSection: string): MarkupBlock
       visit(child, `${steps}/${position}`, inHeading || HEADING_TAGS.has(tag));
     }
     if (isBlock) endBlock(HEADING_TAGS.has(tag));
+    blockSteps = outerSteps;
   }
 
   for (const root of document.children.filter(isTag)) visit(root, '', false);
   return blocks;
+}
+
+/** The reader's page gives such a row a `tbody`, so only the steps to its table can be relied on. */
+function isInBareRow({ name, parent }: Element): boolean {
+  if (!parent || !isTag(parent)) return false;
+  return (name === 'tr' && parent.name === 'table') || isInBareRow(parent);
 }
 
 /** An element's name without its XML prefix. */

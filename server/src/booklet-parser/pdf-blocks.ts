@@ -1,26 +1,57 @@
-import { readFile } from 'node:fs/promises';
+import { NO_PLACE, type Block } from './blocks';
+import { readPdfFile, type Line } from './pdf-file';
+import { findSectionStarts, median } from './pdf-sections';
+import { mendSplitWords } from './split-words';
 
-import { getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
-
-import { cleanText, EncryptedError, NO_PLACE, type Block } from './blocks';
+const PARAGRAPH_GAP_SCALE = 1.25;
+const TYPE_CHANGE_SCALE = 1.1;
+const BULLET = /^[•●▪◦]/;
+const CONTENTS_ROW = /(\. ?){6}\d+$/;
 
 export async function* readPdf(path: string): AsyncGenerator<Block> {
-  const data = new Uint8Array(await readFile(path));
-  const loading = getDocument({ data, isEvalSupported: false, verbosity: VerbosityLevel.ERRORS });
-  try {
-    const pdf = await loading.promise;
-    for (let page = 1; page <= pdf.numPages; page += 1) {
-      const { items } = await (await pdf.getPage(page)).getTextContent();
-      const text = cleanText(
-        items.map(item => ('str' in item ? item.str + (item.hasEOL ? ' ' : '') : '')).join('')
-      );
-      if (text) yield { ...NO_PLACE, page, section: '', startsSection: false, text };
+  const file = await readPdfFile(path);
+  const lines = mendSplitWords(file.lines.filter(isRunningText));
+  const sectionStarts = findSectionStarts(lines, file.bookmarks);
+  const usualGap = median(
+    lines.map((line, index) => gapBetween(lines[index - 1] ?? line, line)).filter(gap => gap > 0)
+  );
+
+  let block: Block | undefined;
+  for (const [index, line] of lines.entries()) {
+    const title = sectionStarts.get(line);
+    const above = lines[index - 1];
+    if (block && above && title === undefined && continuesParagraph(above, line, usualGap)) {
+      block.text += ` ${line.text}`;
+      continue;
     }
-  } catch (error) {
-    throw error instanceof Error && error.name === 'PasswordException'
-      ? new EncryptedError()
-      : error;
-  } finally {
-    await loading.destroy();
+    if (block) yield block;
+    const section = title ?? block?.section ?? '';
+    block = {
+      ...NO_PLACE,
+      page: line.page,
+      section,
+      startsSection: title !== undefined,
+      text: line.text,
+    };
   }
+  if (block) yield block;
+}
+
+/** Neither a page number nor a row of the table of contents. */
+function isRunningText({ text, page }: Line, index: number, lines: Line[]): boolean {
+  const isAtEdge = lines[index - 1]?.page !== page || lines[index + 1]?.page !== page;
+  return !(isAtEdge && /^\d+$/.test(text)) && !CONTENTS_ROW.test(text);
+}
+
+function continuesParagraph(above: Line, line: Line, usualGap: number): boolean {
+  if (above.page !== line.page || BULLET.test(line.text)) return false;
+  if (/^\p{Ll}/u.test(line.text)) return true;
+  return (
+    gapBetween(above, line) <= PARAGRAPH_GAP_SCALE * usualGap &&
+    above.fontSize <= TYPE_CHANGE_SCALE * line.fontSize
+  );
+}
+
+function gapBetween(above: Line, below: Line): number {
+  return above.baseline - below.baseline;
 }

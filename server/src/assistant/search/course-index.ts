@@ -1,7 +1,7 @@
 import { placeOfPassage, type Passage, type Source } from '@fernleaf/contract';
 
 import { listEntries, type BookletPassages, type Entry, type IndexedBooklet } from './entries';
-import { createQuoter, type Quotation } from './quotation';
+import { quote, type Quotation } from './quotation';
 import { createRanker, type Match } from './ranking';
 import { indexSentences } from './sentence-index';
 import { languageOf, wordsOf, type Language } from './terms';
@@ -23,10 +23,9 @@ export interface CourseIndex {
   answer(question: string): Finding | null;
 }
 
-export const MIN_SCORE = 1.14;
+export const MIN_SCORE = 1.17;
 
 const MAX_SOURCES = 3;
-const MIN_SHARE_OF_BEST_SCORE = 0.6;
 const BYTES_PER_ENTRY = 600;
 const BYTES_PER_INDEX = 4_000;
 
@@ -51,20 +50,16 @@ export async function buildCourseIndex(
       const [best] = matches;
       if (!best || (best.score < MIN_SCORE && !holdsAll(best.entry, topic, language))) return null;
 
-      const quote = createQuoter(termWeights, language);
-      const found = bestOfEachSection(matches, best.score * MIN_SHARE_OF_BEST_SCORE).flatMap(
-        match => {
-          const quotation = quote(passagesAround(match, entries));
-          return quotation
-            ? { ...quotation, source: sourceOf(match.entry.booklet, quotation) }
-            : [];
-        }
-      );
-      if (!found[0]) return null;
+      const found = bestOfEachSection(matches).map(match => ({
+        booklet: match.entry.booklet,
+        quotation: quote(passagesAround(match, entries), termWeights, language),
+      }));
       return {
-        quotation: found[0].text,
-        sources: found.map(({ source }) => source),
-        passages: found.map(({ passage }) => passage.text),
+        quotation: found[0]?.quotation.text ?? '',
+        sources: found.flatMap(({ booklet, quotation }) => sourceOf(booklet, quotation) ?? []),
+        passages: found.map(({ quotation }) =>
+          quotation.passages.map(({ text }) => text).join('\n')
+        ),
       };
     },
   };
@@ -76,33 +71,40 @@ function holdsAll({ headings, passage }: Entry, words: string[], { stemOf }: Lan
   return words.every(word => stems.has(stemOf(word)));
 }
 
-function bestOfEachSection(matches: Match[], minScore: number): Match[] {
+function bestOfEachSection(matches: Match[]): Match[] {
   const chosen = new Map<string, Match>();
   for (const match of matches) {
-    if (chosen.size === MAX_SOURCES || match.score < minScore) break;
+    if (chosen.size === MAX_SOURCES) break;
     const key = JSON.stringify([match.entry.booklet.id, match.entry.passage.section]);
     if (!chosen.has(key)) chosen.set(key, match);
   }
   return [...chosen.values()];
 }
 
-/** The matching passage first, then those beside it in its section. */
+/** The matching passage and those beside it, as far as they are in its section and on its page. */
 function passagesAround({ entry, position }: Match, entries: Entry[]): Passage[] {
-  return [entry, entries[position - 1], entries[position + 1]].flatMap(near =>
-    near?.sectionNumber === entry.sectionNumber ? near.passage : []
-  );
+  return entries
+    .slice(Math.max(0, position - 1), position + 2)
+    .filter(({ sectionNumber }) => sectionNumber === entry.sectionNumber)
+    .map(({ passage }) => passage)
+    .filter(({ page, href }) => page === entry.passage.page && href === entry.passage.href);
 }
 
-function sourceOf(booklet: IndexedBooklet, { text, passage }: Quotation): Source {
-  return {
-    bookletId: booklet.id,
-    bookletTitle: booklet.title,
-    section: passage.section,
-    places: [
-      placeOfPassage(booklet.format, passage),
-      ...booklet.otherFormats.flatMap(format => format.find(text) ?? []),
-    ],
-  };
+function sourceOf(
+  booklet: IndexedBooklet,
+  { text, passages: [passage] }: Quotation
+): Source | undefined {
+  return (
+    passage && {
+      bookletId: booklet.id,
+      bookletTitle: booklet.title,
+      section: passage.section,
+      places: [
+        placeOfPassage(booklet.format, passage),
+        ...booklet.otherFormats.flatMap(format => format.find(text) ?? []),
+      ],
+    }
+  );
 }
 
 function sizeOfEntries(entries: Entry[]): number {

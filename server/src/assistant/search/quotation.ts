@@ -5,77 +5,93 @@ import { termsOf, wordsOf, type Language } from './terms';
 
 export interface Quotation {
   text: string;
-  passage: Passage;
+  /** The passages that it was taken from, in order. */
+  passages: Passage[];
 }
 
-interface Candidate extends Quotation {
-  firstSentence: string;
+interface Clause {
+  text: string;
+  passage: Passage;
+  /** Those of the question's terms that the clause holds. */
+  terms: string[];
 }
+
+type Sentence = Clause[];
 
 export const MAX_QUOTATION_LENGTH = 400;
 
 // An answer tends to stand in or after the sentence that echoes the question, seldom before it.
-const FIRST_SENTENCE_BONUS = 0.3;
+const LEAD_SENTENCE_BONUS = 0.3;
 const AFTER_CLAUSE = /(?<=[,;:] )/;
 
-/** Gives a function that picks the stretch of some passages that holds most of the question. */
-export function createQuoter(
+/** The stretch of some consecutive passages that holds most of the question. */
+export function quote(
+  passages: Passage[],
   termWeights: Map<string, number>,
   language: Language
-): (passages: Passage[]) => Quotation | undefined {
-  const askedOfWord = new Map<string, string[]>();
+): Quotation {
+  const termsIn = (text: string): string[] =>
+    wordsOf(text).flatMap(word => termsOf(word, language).filter(term => termWeights.has(term)));
+  const sentences = passages.flatMap(passage =>
+    sentencesOf(passage).map(sentence =>
+      sentence.split(AFTER_CLAUSE).map(text => ({ text, passage, terms: termsIn(text) }))
+    )
+  );
 
-  function askedIn(text: string): Set<string> {
-    const asked = new Set<string>();
-    for (const word of wordsOf(text)) {
-      const terms =
-        askedOfWord.get(word) ?? termsOf(word, language).filter(term => termWeights.has(term));
-      askedOfWord.set(word, terms);
-      for (const term of terms) asked.add(term);
-    }
-    return asked;
-  }
-
-  return passages => {
-    const candidates = passages.flatMap(listCandidates).map(({ text, passage, firstSentence }) => ({
-      quotation: { text, passage },
-      inWhole: askedIn(text),
-      inFirst: askedIn(firstSentence),
-    }));
-
-    // A term that is all over these passages does not tell where in them to look.
-    const localWeights = new Map(
-      [...termWeights].map(([term, weight]) => {
-        const sentenceCount = candidates.filter(({ inFirst }) => inFirst.has(term)).length;
-        return [term, weight / Math.sqrt(sentenceCount || 1)];
-      })
-    );
-    const weigh = (terms: Set<string>): number =>
-      [...terms].reduce((sum, term) => sum + (localWeights.get(term) ?? 0), 0);
-
-    const [best] = candidates
-      .map(({ quotation, inWhole, inFirst }) => ({
-        quotation,
-        score: weigh(inWhole) + FIRST_SENTENCE_BONUS * weigh(inFirst),
-      }))
-      .sort((a, b) => b.score - a.score);
-    return best?.quotation;
-  };
+  const weigh = createScales(sentences, termWeights);
+  let best: Clause[] = [];
+  let bestScore = -1;
+  sentences.forEach((sentence, lead) => {
+    const stretch = stretchAround(sentences, lead);
+    const score = weigh(stretch) + LEAD_SENTENCE_BONUS * weigh(sentence);
+    if (score > bestScore) [best, bestScore] = [stretch, score];
+  });
+  return { text: textOf(best), passages: [...new Set(best.map(({ passage }) => passage))] };
 }
 
-/** From each sentence on, as many clauses as fit. */
-function listCandidates(passage: Passage): Candidate[] {
-  const heading = `${passage.section}\n`;
-  const body = passage.text.slice(passage.text.startsWith(heading) ? heading.length : 0);
-  const sentences = splitSentences(body, MAX_QUOTATION_LENGTH);
-  const clauses = sentences.map(sentence => sentence.split(AFTER_CLAUSE));
+/** Without the heading, which the source shows anyway. */
+function sentencesOf({ section, text }: Passage): string[] {
+  const body = text.startsWith(`${section}\n`) ? text.slice(section.length + 1) : text;
+  return splitSentences(`${body}\n`, MAX_QUOTATION_LENGTH);
+}
 
-  return sentences.map((firstSentence, start) => {
-    let text = '';
-    for (const clause of clauses.slice(start).flat()) {
-      if (text.length + clause.trimEnd().length > MAX_QUOTATION_LENGTH) break;
-      text += clause;
-    }
-    return { text: text.trim(), passage, firstSentence };
-  });
+/** A term weighs less the more of these sentences hold it, as it does not tell where to look. */
+function createScales(
+  sentences: Sentence[],
+  termWeights: Map<string, number>
+): (clauses: Clause[]) => number {
+  const spread = new Map<string, number>();
+  for (const term of sentences.flatMap(distinctTerms))
+    spread.set(term, (spread.get(term) ?? 0) + 1);
+  const weightOf = (term: string): number =>
+    (termWeights.get(term) ?? 0) / Math.sqrt(spread.get(term) ?? 1);
+  return clauses => distinctTerms(clauses).reduce((sum, term) => sum + weightOf(term), 0);
+}
+
+/** From the lead sentence on as many clauses as fit, and then whole sentences before it. */
+function stretchAround(sentences: Sentence[], lead: number): Clause[] {
+  let stretch: Clause[] = [];
+  function growTo(longer: Clause[]): boolean {
+    const fits = textOf(longer).length <= MAX_QUOTATION_LENGTH;
+    if (fits) stretch = longer;
+    return fits;
+  }
+
+  sentences.slice(lead).every(sentence => sentence.every(clause => growTo([...stretch, clause])));
+  sentences
+    .slice(0, lead)
+    .reverse()
+    .every(sentence => growTo([...sentence, ...stretch]));
+  return stretch;
+}
+
+function distinctTerms(clauses: Clause[]): string[] {
+  return [...new Set(clauses.flatMap(({ terms }) => terms))];
+}
+
+function textOf(clauses: Clause[]): string {
+  return clauses
+    .map(({ text }) => text)
+    .join('')
+    .trim();
 }

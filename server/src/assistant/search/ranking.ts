@@ -1,7 +1,7 @@
 import type { Entry } from './entries';
 import { Scope } from './scope';
 import type { SentenceIndex } from './sentence-index';
-import { gramsOf, type Language } from './terms';
+import { gramsOf, termsOf, type Language } from './terms';
 
 export interface Match {
   entry: Entry;
@@ -11,7 +11,7 @@ export interface Match {
 }
 
 export interface Ranking {
-  /** Every entry, the best first. */
+  /** The best entry and those that come near it, in that order. */
   matches: Match[];
   /** How much each of the question's terms tells one sentence from another. */
   termWeights: Map<string, number>;
@@ -20,6 +20,7 @@ export interface Ranking {
 const NEIGHBOURS_EACH_WAY = 3;
 const FILLER_EMPHASIS = 0.5;
 const GRAMS_SHARE = 0.4;
+const MIN_SHARE_OF_BEST = 0.6;
 
 /**
  * Scores each entry in four scopes (its best sentence, itself, itself with its neighbours, and its
@@ -69,26 +70,35 @@ export function createRanker(
     }
   }
 
-  const kindsOfTerm = [
-    { termsOf: (word: string) => [language.stemOf(word)], share: 1 - GRAMS_SHARE },
-    { termsOf: gramsOf, share: GRAMS_SHARE },
-  ];
-
   return words => {
+    const topic = words.filter(language.isTopical);
+    const topicalTerms = new Set(topic.flatMap(word => termsOf(word, language)));
+    const kindsOfTerm = [
+      { terms: words.map(language.stemOf), share: 1 - GRAMS_SHARE },
+      { terms: topic.flatMap(gramsOf), share: GRAMS_SHARE },
+    ];
+
     const matches = entries.map((entry, position) => ({ entry, position, score: 0 }));
     const termWeights = new Map<string, number>();
-    for (const { termsOf, share } of kindsOfTerm) {
-      const topical = new Set(words.filter(language.isTopical).flatMap(termsOf));
+    for (const { terms, share } of kindsOfTerm) {
       for (const scope of scopes) scope.reset();
-      for (const term of new Set(words.flatMap(termsOf))) {
+      for (const term of new Set(terms)) {
+        const isTopical = topicalTerms.has(term);
         countTerm(term);
-        if (topical.has(term)) termWeights.set(term, sentences.rarityOfCounted());
-        for (const scope of scopes) scope.scoreCounted(topical.has(term) ? 1 : FILLER_EMPHASIS);
+        if (isTopical) termWeights.set(term, sentences.rarityOfCounted());
+        for (const scope of scopes) scope.scoreCounted(isTopical ? 1 : FILLER_EMPHASIS);
       }
       addScores(matches, share);
     }
-    return { matches: matches.sort((a, b) => b.score - a.score), termWeights };
+    return { matches: keepBest(matches), termWeights };
   };
+}
+
+function keepBest(matches: Match[]): Match[] {
+  const bestScore = matches.reduce((best, { score }) => Math.max(best, score), 0);
+  return matches
+    .filter(({ score }) => score > bestScore * MIN_SHARE_OF_BEST)
+    .sort((a, b) => b.score - a.score);
 }
 
 /** The positions near an entry within its booklet, its own among them. */
