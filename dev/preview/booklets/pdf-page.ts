@@ -2,7 +2,7 @@
 export const PDF_PAGE = `<!doctype html>
 <style>
   body { margin: 0; }
-  canvas { display: block; width: 100%; margin-bottom: 10px; background: white; box-shadow: 0 1px 3px #0004; }
+  canvas { display: block; width: 100%; margin-bottom: 10px; box-shadow: 0 1px 3px #0004; }
 </style>
 <script type="module">
   import * as pdfjs from '/pdfjs/legacy/build/pdf.mjs';
@@ -37,7 +37,10 @@ export const PDF_PAGE = `<!doctype html>
 
   async function open(uri) {
     const data = await (await fetch(uri)).arrayBuffer();
-    const folders = { standardFontDataUrl: origin + '/pdfjs/standard_fonts/', wasmUrl: origin + '/pdfjs/wasm/' };
+    const folders = {
+      standardFontDataUrl: origin + '/pdfjs/standard_fonts/',
+      wasmUrl: origin + '/pdfjs/wasm/',
+    };
     const pdf = await pdfjs.getDocument({ data, verbosity: 0, ...folders }).promise;
     for (let page = 1; page <= pdf.numPages; page++) addPage(await pdf.getPage(page));
     const outline = await readOutline(pdf, (await pdf.getOutline()) ?? []);
@@ -63,6 +66,9 @@ export const PDF_PAGE = `<!doctype html>
     const passed = canvases.filter(canvas => canvas.offsetTop + canvas.offsetHeight / 2 < scrollY);
     tell({ type: 'turned', page: isAtEnd ? canvases.length : passed.length + 1 });
   });
-  addEventListener('message', ({ data }) => (data.uri ? open(data.uri).catch(fail) : showPage(data.page)));
+  addEventListener('message', ({ data }) => {
+    if (data.uri) open(data.uri).catch(fail);
+    else showPage(data.page);
+  });
   tell({ type: 'ready' });
 </script>`;

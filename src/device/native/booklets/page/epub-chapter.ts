@@ -4,7 +4,7 @@ const NEVER_SHOWN = 'script, iframe, frame, embed, meta, base, link, style';
 const CSS_IMPORT = /@import\s+(?:url\(\s*)?["']?([^"')\s;]+)[^;]*;/g;
 const CSS_URL = /url\(\s*["']?([^"')]+?)["']?\s*\)/g;
 
-// The parser shapes the tree that CFIs count in, so it goes by the file's name, as the server's does.
+// The parser shapes the tree that CFIs count in, so the file's name picks it, as on the server.
 function parseChapter(text, href) {
   if (!/<(html|body|svg)[\s>]/i.test(text)) throw new Error('The chapter is damaged or encrypted.');
   const asHtml = () => new DOMParser().parseFromString(text, 'text/html');
@@ -28,7 +28,8 @@ async function replaceEach(text, pattern, replace) {
 
 // 'trail' holds the files that led to this CSS, ending with the one that it is written in.
 async function inlineCss(archive, css, trail) {
-  const whole = await replaceEach(css, CSS_IMPORT, ([, address]) => readCss(archive, address, trail));
+  const readImport = ([, address]) => readCss(archive, address, trail);
+  const whole = await replaceEach(css, CSS_IMPORT, readImport);
   return replaceEach(whole, CSS_URL, async ([written, address]) => {
     const href = ownFile(archive, address, trail.at(-1));
     return href ? 'url(' + (await archive.urlOf(href)) + ')' : written;

@@ -18,7 +18,8 @@ function findAnchor(name) {
   return name ? (document.getElementById(name) ?? document.getElementsByName(name)[0]) : null;
 }
 
-const follows = (one, other) => other.compareDocumentPosition(one) & Node.DOCUMENT_POSITION_FOLLOWING;
+const follows = (one, other) =>
+  other.compareDocumentPosition(one) & Node.DOCUMENT_POSITION_FOLLOWING;
 const lastUpTo = (elements, limit) => elements.findLast(element => !follows(element, limit));
 
 function createReadingSpot(onChange) {

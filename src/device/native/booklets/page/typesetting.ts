@@ -35,7 +35,9 @@ function fitToPhone() {
   for (const { style, fontSize, lineHeight, position, textAlign } of measured) {
     const force = (property, value) => style?.setProperty(property, value, 'important');
     force('font-size', 'calc(' + fontSize + ' * var(--reader-scale))');
-    if (lineHeight !== 'normal') force('line-height', parseFloat(lineHeight) / parseFloat(fontSize));
+    if (lineHeight !== 'normal') {
+      force('line-height', parseFloat(lineHeight) / parseFloat(fontSize));
+    }
     if (position === 'fixed' || position === 'sticky') force('position', 'static');
     if (textAlign === 'justify') force('text-align', 'start');
   }
