@@ -18,6 +18,8 @@ export const MIN_GRADE = 1;
 export const MAX_GRADE = 6;
 
 export const QUESTIONS_PER_DAY = 30;
+export const MAX_NOTES_PER_COURSE = 2_000;
+export const MAX_NOTE_REVISIONS = 100;
 
 export const ACCESS_TOKEN_SECONDS = 15 * 60;
 export const REFRESH_TOKEN_DAYS = 90;

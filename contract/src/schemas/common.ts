@@ -37,8 +37,14 @@ export const Day = z.iso
   .date('must be a date such as 2027-03-01')
   .refine(value => IN_OUR_ERA.test(value), OUTSIDE_OUR_ERA);
 
+/** Takes any zone, and gives UTC to the millisecond. */
 export const Timestamp = z.iso
-  .datetime({ offset: true, error: 'must be a time with its zone, such as 2027-03-01T09:30:00Z' })
+  .datetime({
+    offset: true,
+    abort: true,
+    error: 'must be a time with its zone, such as 2027-03-01T09:30:00Z',
+  })
+  .overwrite(value => new Date(value).toISOString())
   .refine(value => IN_OUR_ERA.test(value), OUTSIDE_OUR_ERA);
 
 export const IdParams = z.object({ id: Id });

@@ -19,3 +19,8 @@ export type FileRefInput = z.infer<typeof FileRefInput>;
 
 export const SignedUrl = z.object({ url: z.string() });
 export type SignedUrl = z.infer<typeof SignedUrl>;
+
+export const StaffUpload = FileRef.extend({
+  outsideImages: z.array(z.string()).describe("An HTML booklet's images that will not show"),
+});
+export type StaffUpload = z.infer<typeof StaffUpload>;

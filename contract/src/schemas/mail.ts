@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MAX_BODY_LENGTH, MAX_SUBJECT_LENGTH } from '../limits';
 import { COUNTERPARTS } from '../names';
 import { Count, Id, orNull, pageOf, Timestamp, Uuid, writtenText } from './common';
-import { FileRef, FileRefInput } from './files';
+import { FileRef, FileRefInput, SignedUrl } from './files';
 
 export const Counterpart = z.enum(COUNTERPARTS);
 export type Counterpart = z.infer<typeof Counterpart>;
@@ -41,7 +41,7 @@ export const MailThread = z.object({
   id: Id,
   studentId: Id,
   ...Envelope.shape,
-  lastMessageId: Id,
+  lastMessageId: z.string().describe('Empty while staff have not yet written the first'),
   lastMessageAt: Timestamp,
   preview: z.string().describe('The start of the last message'),
   unreadForStudent: Count,
@@ -55,6 +55,7 @@ export type ThreadPage = z.infer<typeof ThreadPage>;
 export const MailMessage = z.object({
   id: Id,
   threadId: Id,
+  position: Count.describe('1 for the first message of its thread'),
   fromStudent: z.boolean(),
   body: z.string(),
   attachment: FileRef.nullable(),
@@ -67,5 +68,12 @@ export type MailMessage = z.infer<typeof MailMessage>;
 export const MessagePage = pageOf(MailMessage).extend({ thread: MailThread });
 export type MessagePage = z.infer<typeof MessagePage>;
 
+export const StaffMessagePage = MessagePage.extend({
+  items: z.array(MailMessage.extend({ attachment: FileRef.extend(SignedUrl.shape).nullable() })),
+});
+export type StaffMessagePage = z.infer<typeof StaffMessagePage>;
+
 export const ReadReceipt = z.object({ lastMessageId: Id.optional() });
 export type ReadReceipt = z.infer<typeof ReadReceipt>;
+
+export const MessageParams = z.object({ id: Id, messageId: Id });

@@ -1,0 +1,50 @@
+import { type ChildProcess, spawn } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { StartupError } from '../server/src/startup-error';
+
+const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+interface Options {
+  port: number;
+  serverUrl: string;
+  institutionUrl: string;
+  onLan?: boolean;
+  quiet?: boolean;
+}
+
+/** Resolves once Metro answers. It ends with this process at the latest. */
+export async function startMetro(
+  entry: 'phone' | 'preview',
+  { port, serverUrl, institutionUrl, onLan, quiet }: Options
+): Promise<ChildProcess> {
+  const options = ['--port', String(port), '--host', onLan ? 'lan' : 'localhost'];
+  const metro = spawn(
+    process.execPath,
+    ['--dns-result-order=ipv4first', EXPO_CLI, 'start', `dev/${entry}`, ...options],
+    {
+      stdio: ['ignore', quiet ? 'ignore' : 'inherit', 'inherit'],
+      env: {
+        ...process.env,
+        NODE_ENV: 'development',
+        BROWSER: 'none',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_NO_TYPESCRIPT_SETUP: '1',
+        EXPO_NO_DEPENDENCY_VALIDATION: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+        EXPO_PUBLIC_API_URL: serverUrl,
+        EXPO_PUBLIC_INSTITUTION_URL: institutionUrl,
+      },
+    }
+  );
+  process.once('exit', () => metro.kill());
+
+  while (metro.exitCode === null) {
+    const response = await fetch(`http://127.0.0.1:${port}/status`).catch(() => null);
+    if (response?.ok) return metro;
+    await sleep(250);
+  }
+  throw new StartupError(`Metro on port ${port} has stopped; its reason is printed above.`);
+}

@@ -1,0 +1,59 @@
+import { hash } from 'node:crypto';
+
+import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+
+import type { Tables } from './tables';
+
+export type Database = Kysely<Tables>;
+
+export const CONNECT_TIMEOUT_MS = 5_000;
+
+/** `2027-03-01 09:30:00.5+00` becomes `2027-03-01T09:30:00.500Z`, without the cost of a Date. */
+function toIsoTime(text: string): string {
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, toIsoTime);
+types.setTypeParser(pg.types.builtins.DATE, String);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+export function createPool(config: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool({
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    ...config,
+  });
+  // A cut connection fails its own query and leaves the pool. Unheard, it would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', () => {}));
+  return pool;
+}
+
+/**
+ * Names each statement, so that PostgreSQL plans it once a connection and not once a request.
+ * It keeps every distinct text, so pass lists as one array (`isAnyOf`), not as `in (…)`.
+ */
+function withPreparedStatements(pool: pg.Pool): PostgresPool {
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]): unknown =>
+        client.query({ name: hash('sha1', text), text, values });
+      return { query, release: () => client.release() } as PostgresPoolClient;
+    },
+  };
+}
+
+export function openDatabase(url: string, poolSize: number): Database {
+  const pool = createPool({
+    connectionString: url,
+    max: poolSize,
+    types,
+    onConnect: client => client.query(`set time zone 'UTC'; set datestyle to iso`),
+  });
+  return new Kysely({ dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }) });
+}

@@ -1,0 +1,74 @@
+import { createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+
+import { MB } from '@fernleaf/contract';
+import type { FastifyRequest } from 'fastify';
+import { fileTypeFromFile } from 'file-type';
+
+import { withScratchFile } from './scratch';
+import { invalid, Refusal, tooLarge } from '../http/refusals';
+
+export interface ReceivedFile {
+  path: string;
+  fileName: string;
+  sizeBytes: number;
+  /** Judged by content. Undefined for text. */
+  contentType: string | undefined;
+}
+
+const MULTIPART_OVERHEAD_BYTES = 64 * 1_024;
+const MAX_FILE_NAME_LENGTH = 200;
+
+function tidyFileName(name: string): string {
+  const characters = [...name.normalize().replace(/[\p{Control}\p{Surrogate}]/gu, '')];
+  return characters.slice(-MAX_FILE_NAME_LENGTH).join('') || 'file';
+}
+
+async function streamToDisk(
+  request: FastifyRequest,
+  path: string,
+  maxBytes: number
+): Promise<{ fileName: string; sizeBytes: number }> {
+  const overLimit = tooLarge('file', `is too large; the limit is ${maxBytes / MB} MB`);
+  if (Number(request.headers['content-length']) > maxBytes + MULTIPART_OVERHEAD_BYTES)
+    throw overLimit;
+
+  const part = await request.file({ limits: { fileSize: maxBytes + 1, files: 1, fields: 10 } });
+  if (part?.fieldname !== 'file') throw invalid('file', 'is missing from the multipart form');
+
+  const target = createWriteStream(path);
+  part.file.once('limit', () => part.file.destroy(overLimit));
+  await pipeline(part.file, target);
+  if (target.bytesWritten > maxBytes) throw overLimit;
+  if (target.bytesWritten === 0) throw invalid('file', 'is empty');
+  return { fileName: part.filename ?? '', sizeBytes: target.bytesWritten };
+}
+
+/** Whatever is not the fault of our own disk is a form that was malformed or cut short. */
+function explainFailure(error: Error): never {
+  if (error instanceof Refusal || 'syscall' in error) throw error;
+  throw invalid('file', 'must come whole, as the field `file` of a multipart form');
+}
+
+/** Streams the request's file to a scratch file, which lasts for as long as `keep` runs. */
+export function receiveFile<T>(
+  request: FastifyRequest<{ Querystring: { fileName?: string } }>,
+  maxBytes: number,
+  keep: (file: ReceivedFile) => Promise<T>
+): Promise<T> {
+  return withScratchFile(async path => {
+    const { fileName, sizeBytes } = await streamToDisk(request, path, maxBytes)
+      .catch(explainFailure)
+      // Many clients read the reply only once they have sent everything.
+      .finally(() => request.raw.unpipe().resume());
+    const type = await fileTypeFromFile(path).catch(() => {
+      throw invalid('file', 'is damaged');
+    });
+    return keep({
+      path,
+      fileName: tidyFileName(request.query.fileName ?? fileName),
+      sizeBytes,
+      contentType: type?.mime,
+    });
+  });
+}

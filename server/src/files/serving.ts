@@ -1,0 +1,50 @@
+import type { IncomingHttpHeaders } from 'node:http';
+
+import type { FileRef } from '@fernleaf/contract';
+import contentDisposition from 'content-disposition';
+import type { FastifyReply } from 'fastify';
+import parseRange from 'range-parser';
+
+import type { ByteRange, FileStore } from './file-store';
+import { Refusal, unavailable } from '../http/refusals';
+
+const UNSATISFIABLE = -1;
+
+/** Undefined for the whole file, which is also the answer to a malformed or multiple range. */
+function rangeOf(
+  file: FileRef,
+  headers: IncomingHttpHeaders,
+  reply: FastifyReply
+): ByteRange | undefined {
+  if (!headers.range) return undefined;
+  const ranges = parseRange(file.sizeBytes, headers.range, { combine: true });
+  if (ranges === UNSATISFIABLE) {
+    reply.header('content-range', `bytes */${file.sizeBytes}`);
+    throw new Refusal(416, 'invalid', 'range: lies outside the file');
+  }
+  return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
+}
+
+export async function sendFile(
+  fileStore: FileStore,
+  file: FileRef,
+  reply: FastifyReply
+): Promise<FastifyReply> {
+  const range = rangeOf(file, reply.request.headers, reply);
+  const content = await fileStore.read(file.objectKey, range).catch(error => {
+    throw unavailable('file store', error);
+  });
+  if (range) {
+    reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${file.sizeBytes}`);
+  }
+  return reply
+    .headers({
+      'content-type': file.contentType,
+      'content-length': range ? range.end - range.start + 1 : file.sizeBytes,
+      'content-disposition': contentDisposition(file.fileName, { fallback: false }),
+      'content-security-policy': 'sandbox',
+      'accept-ranges': 'bytes',
+      etag: `"${file.sha256}"`,
+    })
+    .send(content);
+}
