@@ -11,6 +11,6 @@ export interface Database {
 /** SQLite with FTS5. */
 export interface Databases {
   open(name: string): Promise<Database>;
-  /** Removes a closed database, if it is there. */
+  /** Removes a closed database. */
   remove(name: string): Promise<void>;
 }

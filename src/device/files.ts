@@ -1,7 +1,6 @@
 export interface Transfer {
   url: string;
   path: string;
-  /** Aborting rejects the transfer at once. */
   signal: AbortSignal;
   onProgress(bytes: number): void;
 }
@@ -24,14 +23,14 @@ export interface Files {
   sizeOf(path: string): Promise<number | null>;
   /** The names in a folder; none if the folder is missing. */
   list(folder: string): Promise<string[]>;
-  readStart(path: string, length: number): Promise<Uint8Array>;
   sha256(path: string): Promise<string>;
+  /** Measures a picked file and reads its first bytes. */
+  inspect(uri: string, length: number): Promise<{ sizeBytes: number; start: Uint8Array }>;
   /** Copies a picked file out of the cache that the system may purge. */
   copyIn(uri: string, path: string): Promise<void>;
-  move(from: string, to: string): Promise<void>;
   /** Removes a file or a whole folder, if it is there. */
   remove(path: string): Promise<void>;
-  /** Rejects unless the whole file arrived, and may then leave a part of it behind. */
+  /** A failure may leave a part behind, from which the next try goes on if the platform can. */
   download(transfer: Transfer): Promise<void>;
   /** Posts the multipart field `file`. Resolves with any reply, whatever its status. */
   upload(upload: Upload): Promise<{ status: number; body: string }>;

@@ -5,6 +5,7 @@ export interface System {
   /** The student's languages, such as `de`, the most preferred first. */
   languages(): string[];
   timeZone(): string;
+  isScreenReaderOn(): Promise<boolean>;
   /** Tells when the app comes to the front (true) and when it goes to the background (false). */
   onForegroundChange(listener: (inForeground: boolean) => void): Unsubscribe;
   openUrl(url: string): Promise<void>;

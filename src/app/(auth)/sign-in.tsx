@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { SignInCard } from '@/components/auth/SignInCard';
+import { Mark } from '@/components/shell/Mark';
+import { Text } from '@/components/ui';
+import { space } from '@/theme';
+
+export default function SignInScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SafeAreaView style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Mark size={80} />
+        <Text variant="headline" style={styles.name}>
+          {t('common.appName')}
+        </Text>
+        <SignInCard />
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
+  name: { marginTop: space.md, marginBottom: space.xl },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InputBar } from '@/components/ui';
+import { useBusy } from '@/hooks/useBusy';
+import { useDraft } from '@/hooks/useDraft';
+import { useStudentScope } from '@/hooks/useStudentScope';
+import { useStoring } from '@/hooks/useToast';
+import type { Letter } from '@/store/outbox.store';
+import { MAX_BODY_LENGTH } from '@fernleaf/contract';
+
+export function ReplyBar({
+  thread,
+  isThreadOnServer,
+}: Pick<Letter, 'thread' | 'isThreadOnServer'>): ReactNode {
+  const { t } = useTranslation();
+  const { outbox } = useStudentScope();
+  const storing = useStoring();
+  const [text, setText] = useDraft(`reply/${thread.id}`);
+  const [isSending, whileSending] = useBusy();
+
+  async function send(): Promise<void> {
+    const letter = { thread, isThreadOnServer, body: text.trim(), attachment: null };
+    if (await storing(outbox.send(letter))) setText('');
+  }
+
+  return (
+    <InputBar
+      label={t('mail.reply')}
+      text={text}
+      limit={MAX_BODY_LENGTH}
+      busy={isSending}
+      onChange={setText}
+      onSend={() => whileSending(send)}
+    />
+  );
+}

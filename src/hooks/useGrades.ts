@@ -1,0 +1,52 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo } from 'react';
+
+import { bestEffort } from '@/lib/async';
+import { latestGraded, resultKeyOf } from '@/lib/grade-rows';
+import { assessments } from '@/services/courses.service';
+import type { Assessment, List } from '@fernleaf/contract';
+
+import { useFormats } from './useFormats';
+import { usePreference } from './usePreference';
+import { type Reading, useResource } from './useResource';
+import { useStudentScope } from './useStudentScope';
+
+export function useAssessments(): Reading<List<Assessment>> {
+  return useResource(assessments);
+}
+
+export function useIsUnseen(): (assessment: Assessment) => boolean {
+  const [seenResults] = usePreference('seenResults');
+  return useMemo(() => {
+    const seen = new Set(seenResults);
+    return assessment => assessment.status === 'graded' && !seen.has(resultKeyOf(assessment));
+  }, [seenResults]);
+}
+
+/** Results count as seen when the student leaves the screen, so their marks stay while they look. */
+export function useMarkSeenOnLeaving(): void {
+  const { cache, connection, preferences } = useStudentScope();
+  useFocusEffect(
+    useCallback(() => {
+      function markSeen(): void {
+        const shown = cache.get(assessments)?.items;
+        if (shown) bestEffort(preferences.set('seenResults', latestGraded(shown).map(resultKeyOf)));
+      }
+      const unsubscribe = connection.store.subscribe((now, before) => {
+        if (before.inForeground && !now.inForeground) markSeen();
+      });
+      return () => {
+        unsubscribe();
+        markSeen();
+      };
+    }, [cache, connection, preferences])
+  );
+}
+
+/** The grade, or else "points/maxPoints". */
+export function useResultText({ grade, points, maxPoints }: Assessment): string {
+  const formats = useFormats();
+  if (grade !== null) return formats.grade(grade);
+  if (points === null) return '';
+  return maxPoints === null ? String(points) : `${points}/${maxPoints}`;
+}

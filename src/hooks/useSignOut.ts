@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { isNoteChange, positions } from '@/services/study.service';
+
+import { useRecords } from './useRecords';
+import { useRuntime } from './useRuntime';
+import { useStudentScope } from './useStudentScope';
+import { useToast } from './useToast';
+
+export interface SignOut {
+  /** What signing out now would lose. */
+  warnings: string[];
+  hasDownloads: boolean;
+  signOut(keepDownloads: boolean): void;
+}
+
+export function useSignOut(): SignOut {
+  const { t } = useTranslation();
+  const { session } = useRuntime();
+  const { downloads, mailDrafts, outbox, pending, textDrafts } = useStudentScope();
+  const toast = useToast();
+  const changes = useRecords(pending.records);
+  const unsent = useRecords(outbox.records).filter(({ sendState }) => sendState !== 'sent');
+  const draftKeys = [...useStore(textDrafts.store).keys()];
+  const draftsOf = (kind: string): number =>
+    draftKeys.filter(key => key.startsWith(`${kind}/`)).length;
+
+  const counts = [
+    ['unsentMail', unsent.length + useRecords(mailDrafts).length + draftsOf('reply')],
+    ['unsyncedNotes', changes.filter(isNoteChange).length + draftsOf('note')],
+    ['unsyncedPositions', changes.filter(({ path }) => path === positions.path).length],
+  ] as const;
+
+  return {
+    warnings: counts.flatMap(([what, count]) => (count > 0 ? t(`signOut.${what}`, { count }) : [])),
+    hasDownloads: useRecords(downloads.installed).length > 0,
+    signOut: keepDownloads =>
+      session.signOut({ keepDownloads }).catch(() => toast(t('signOut.failed'))),
+  };
+}

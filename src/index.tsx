@@ -1,0 +1,4 @@
+import { createDevice } from './device/native';
+import { startApp } from './start';
+
+startApp(createDevice());

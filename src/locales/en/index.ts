@@ -1,0 +1,8 @@
+import common from './common.json';
+import courses from './courses.json';
+import grades from './grades.json';
+import mail from './mail.json';
+import more from './more.json';
+import reading from './reading.json';
+
+export const en = { ...common, ...courses, ...grades, ...mail, ...more, ...reading };
