@@ -3,7 +3,12 @@ import { stat } from 'node:fs/promises';
 import { MAX_HTML_BOOKLET_BYTES, MB, type BookletFormat } from '@fernleaf/contract';
 
 import type { ExtractedText } from './extract-text';
-import { PARSER_LIMITS, ParserLimitError, type ParserLimits } from './limits';
+import {
+  EXTRACTION_LIMITS,
+  ParserLimitError,
+  PREPARATION_LIMITS,
+  type ProcessLimits,
+} from './limits';
 import type { PreparedHtml } from './prepare-html';
 import { createProcessPool } from './process-pool';
 
@@ -18,11 +23,10 @@ export interface BookletParser {
   close(): Promise<void>;
 }
 
-export function createBookletParser(limits: Partial<ParserLimits> = {}): BookletParser {
-  const { prepareSeconds, extractSeconds, memoryMb } = { ...PARSER_LIMITS, ...limits };
+export function createBookletParser(limits: Partial<ProcessLimits> = {}): BookletParser {
   // Two pools, so that an upload never waits behind a slow extraction.
-  const uploads = createProcessPool({ seconds: prepareSeconds, memoryMb });
-  const extractions = createProcessPool({ seconds: extractSeconds, memoryMb });
+  const uploads = createProcessPool({ ...PREPARATION_LIMITS, ...limits });
+  const extractions = createProcessPool({ ...EXTRACTION_LIMITS, ...limits });
 
   return {
     async prepareHtml(sourcePath, targetPath) {

@@ -25,7 +25,7 @@ const READERS: Record<BookletFormat, (path: string) => AsyncIterable<Block>> = {
 };
 
 export async function extractText(format: BookletFormat, path: string): Promise<ExtractedText> {
-  // A missing file is the server's fault and worth a retry, so it rejects instead of being a status.
+  // A missing file is the server's fault and worth a retry, so that rejects and gives no status.
   const { size } = await stat(path);
   if (size > MAX_BOOKLET_BYTES) return { status: 'unreadable', passages: [] };
 

@@ -1,17 +1,13 @@
 import { MB } from '@fernleaf/contract';
 
-/** What one file may cost. Past any of these, its process is killed. */
-export interface ParserLimits {
-  prepareSeconds: number;
-  extractSeconds: number;
+/** What one file may cost. Past either limit, its process is killed. */
+export interface ProcessLimits {
+  seconds: number;
   memoryMb: number;
 }
 
-export const PARSER_LIMITS: ParserLimits = {
-  prepareSeconds: 30,
-  extractSeconds: 60,
-  memoryMb: 1_536,
-};
+export const PREPARATION_LIMITS: ProcessLimits = { seconds: 60, memoryMb: 2_048 };
+export const EXTRACTION_LIMITS: ProcessLimits = { seconds: 90, memoryMb: 1_024 };
 
 export const MAX_PASSAGE_LENGTH = 1_000;
 export const MAX_TEXT_LENGTH = 20_000_000;

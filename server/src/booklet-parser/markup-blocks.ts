@@ -82,7 +82,7 @@ export function findBlocks(document: Document, openSection: string): MarkupBlock
   return blocks;
 }
 
-/** The reader's page gives such a row a `tbody`, so only the steps to its table can be relied on. */
+/** The reader gives such a row a `tbody`, so only the steps to its table can be relied on. */
 function isInBareRow({ name, parent }: Element): boolean {
   if (!parent || !isTag(parent)) return false;
   return (name === 'tr' && parent.name === 'table') || isInBareRow(parent);

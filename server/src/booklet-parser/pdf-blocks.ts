@@ -20,7 +20,8 @@ export async function* readPdf(path: string): AsyncGenerator<Block> {
   for (const [index, line] of lines.entries()) {
     const title = sectionStarts.get(line);
     const above = lines[index - 1];
-    if (block && above && title === undefined && continuesParagraph(above, line, usualGap)) {
+    const isAtHeading = title !== undefined || block?.text === block?.section;
+    if (block && above && !isAtHeading && continuesParagraph(above, line, usualGap)) {
       block.text += ` ${line.text}`;
       continue;
     }

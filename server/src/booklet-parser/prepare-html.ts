@@ -35,7 +35,7 @@ export async function prepareHtml(
   const prepared = await prepare(decodeMarkup(await readFile(sourcePath)));
   if (!prepared) return null;
 
-  // Misnested tags can give another tree when read again. The phone gets that one, so it is checked too.
+  // Misnested tags can give another tree when the phone reads them, so that one is sanitised too.
   const reread = serialize(parse(prepared.markup));
   const settled = reread === prepared.markup ? prepared : await prepare(prepared.markup);
   await writeFile(targetPath, (settled ?? prepared).markup);

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 
 import workerpool, { type Pool } from 'workerpool';
 
-import { ParserLimitError } from './limits';
+import { ParserLimitError, type ProcessLimits } from './limits';
 import type { ParserTasks } from './parser-process';
 
 export interface ProcessPool {
@@ -14,11 +14,6 @@ export interface ProcessPool {
   close(): Promise<void>;
 }
 
-interface TaskLimits {
-  seconds: number;
-  memoryMb: number;
-}
-
 const MAX_PROCESSES = 2;
 const IDLE_MS = 30_000;
 
@@ -27,8 +22,8 @@ const EXTENSION = extname(fileURLToPath(import.meta.url));
 const ENTRY = fileURLToPath(new URL(`parser-process${EXTENSION}`, import.meta.url));
 const LOADER = EXTENSION === '.ts' ? ['--import', 'tsx'] : [];
 
-/** Processes start with the first task, and give their memory back when there is none for a while. */
-export function createProcessPool({ seconds, memoryMb }: TaskLimits): ProcessPool {
+/** Processes start with the first task, and end when idle to give their memory back. */
+export function createProcessPool({ seconds, memoryMb }: ProcessLimits): ProcessPool {
   let pool: Pool | undefined;
   let idleTimer: NodeJS.Timeout | undefined;
   let running = 0;
@@ -47,6 +42,9 @@ export function createProcessPool({ seconds, memoryMb }: TaskLimits): ProcessPoo
     }
     if (wasKilledForMemory(error)) {
       return new ParserLimitError(`The file takes more than ${memoryMb} MB of memory to read.`);
+    }
+    if (error instanceof Error && error.message.includes('call stack size')) {
+      return new ParserLimitError("The file's elements are nested too deeply to read.");
     }
     return error;
   }

@@ -19,6 +19,9 @@ const PROLOG = /^(?:\s+|<\?[^>]*>|<!--[^]*?-->)*/;
 const FIRST_TAG = /^<(?:!doctype\s+)?([a-z][a-z\d]*)[\s/>]/i;
 const LAST_TAG_AFTER_TEXT = /^[\p{L}\p{N}][^]*<\/([a-z][a-z\d]*)>\s*$/iu;
 
+// XHTML may close these in their start tag. Read as HTML, they would swallow the rest of the file.
+const SELF_CLOSED = /<(title|script|style|textarea|iframe|a)((?:\s[^<>]*["'])?\s*)\/>/gi;
+
 let window: DOMWindow | undefined;
 
 /** The markup as a document without anything active, or null if it is not HTML. */
@@ -35,7 +38,9 @@ export async function sanitiseHtml(markup: string): Promise<Document | null> {
   purifier.addHook('uponSanitizeAttribute', (element, attribute) => {
     if (attribute.attrName === 'name' && element.localName === 'img') attribute.keepAttr = false;
   });
-  return purifier.sanitize(markup, RULES)?.ownerDocument ?? null;
+  return (
+    purifier.sanitize(markup.replace(SELF_CLOSED, '<$1$2></$1>'), RULES)?.ownerDocument ?? null
+  );
 }
 
 function isHtml(markup: string, { document, HTMLUnknownElement }: DOMWindow): boolean {

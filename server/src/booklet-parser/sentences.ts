@@ -1,4 +1,5 @@
-// A full stop after a single letter or a small number is more often "z. B." or "3. Mai" than an end.
+// A line break, or the space after a closing mark. Not before a small letter, and not after an
+// abbreviation, a single letter or a small number, as in "z. B." and "3. Mai".
 const SENTENCE_GAP =
   /\n|(?<=[.!?]["'”“’»«)]?)(?<!(?:^|[\s.(])(?:\p{L}|\d{1,2}|Dr|Mrs?|St|Nr|bzw|ca|vgl)\.) (?![\p{Ll}])/gu;
 

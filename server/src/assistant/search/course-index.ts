@@ -23,7 +23,8 @@ export interface CourseIndex {
   answer(question: string): Finding | null;
 }
 
-export const MIN_SCORE = 1.17;
+/** A question that scores less is refused. It was fitted with `npm run bench:assistant`. */
+export const MIN_SCORE = 1.18;
 
 const MAX_SOURCES = 3;
 const BYTES_PER_ENTRY = 600;
@@ -42,7 +43,7 @@ export async function buildCourseIndex(
     sizeBytes: BYTES_PER_INDEX + sentenceIndex.sizeBytes + sizeOfEntries(entries),
 
     answer(question) {
-      const words = wordsOf(question);
+      const words = wordsToSearch(question, language);
       const topic = words.filter(language.isTopical);
       if (topic.length === 0) return null;
 
@@ -65,6 +66,13 @@ export async function buildCourseIndex(
   };
 }
 
+/** Asking words are left out, unless one of them is what is asked about: "What is the mean?" */
+function wordsToSearch(question: string, { isAsking, isTopical }: Language): string[] {
+  const words = wordsOf(question);
+  const rest = words.filter(word => !isAsking(word));
+  return rest.some(isTopical) ? rest : words;
+}
+
 /** A question on the course's very subject scores low, because its words are everywhere. */
 function holdsAll({ headings, passage }: Entry, words: string[], { stemOf }: Language): boolean {
   const stems = new Set(wordsOf(`${headings} ${passage.text}`).map(stemOf));
@@ -75,7 +83,8 @@ function bestOfEachSection(matches: Match[]): Match[] {
   const chosen = new Map<string, Match>();
   for (const match of matches) {
     if (chosen.size === MAX_SOURCES) break;
-    const key = JSON.stringify([match.entry.booklet.id, match.entry.passage.section]);
+    const { booklet, passage } = match.entry;
+    const key = JSON.stringify([booklet.id, passage.section]);
     if (!chosen.has(key)) chosen.set(key, match);
   }
   return [...chosen.values()];

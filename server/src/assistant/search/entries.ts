@@ -42,7 +42,7 @@ export async function listEntries(booklets: BookletPassages[]): Promise<Entry[]>
 
     let parentHeading = '';
     for (const passage of formats[format] ?? []) {
-      // A heading with no text of its own answers nothing, but it says what the next passage is about.
+      // A lone heading answers nothing, but it says what the next passage is about.
       if (passage.text === passage.section) {
         parentHeading = passage.text === title ? '' : passage.text;
         continue;

@@ -68,20 +68,19 @@ function createScales(
   return clauses => distinctTerms(clauses).reduce((sum, term) => sum + weightOf(term), 0);
 }
 
-/** From the lead sentence on as many clauses as fit, and then whole sentences before it. */
+/** From the lead sentence on as many clauses as fit, then earlier sentences of its paragraph. */
 function stretchAround(sentences: Sentence[], lead: number): Clause[] {
-  let stretch: Clause[] = [];
-  function growTo(longer: Clause[]): boolean {
-    const fits = textOf(longer).length <= MAX_QUOTATION_LENGTH;
-    if (fits) stretch = longer;
-    return fits;
+  const fits = (clauses: Clause[]): boolean => textOf(clauses).length <= MAX_QUOTATION_LENGTH;
+  const stretch: Clause[] = [];
+  for (const clause of sentences.slice(lead).flat()) {
+    if (!fits([...stretch, clause])) break;
+    stretch.push(clause);
   }
-
-  sentences.slice(lead).every(sentence => sentence.every(clause => growTo([...stretch, clause])));
-  sentences
-    .slice(0, lead)
-    .reverse()
-    .every(sentence => growTo([...sentence, ...stretch]));
+  for (const sentence of sentences.slice(0, lead).reverse()) {
+    const endsParagraph = sentence.at(-1)?.text.endsWith('\n');
+    if (endsParagraph || !fits([...sentence, ...stretch])) break;
+    stretch.unshift(...sentence);
+  }
   return stretch;
 }
 

@@ -14,7 +14,9 @@ export class Scope {
   private readonly damping: Float32Array;
   private readonly sums: Float32Array;
   private readonly counts: Uint32Array;
-  private counted: number[] = [];
+  /** Its first `countedLength` items are the units that hold the current term. */
+  private readonly counted: Uint32Array;
+  private countedLength = 0;
   private questionWeight = 0;
   private scale = 0;
 
@@ -25,6 +27,7 @@ export class Scope {
     );
     this.sums = new Float32Array(lengths.length);
     this.counts = new Uint32Array(lengths.length);
+    this.counted = new Uint32Array(lengths.length);
   }
 
   reset(): void {
@@ -34,35 +37,38 @@ export class Scope {
 
   count(unit: number, times: number): void {
     const before = this.counts[unit] ?? 0;
-    if (before === 0) this.counted.push(unit);
+    if (before === 0) this.counted[this.countedLength++] = unit;
     this.counts[unit] = before + times;
   }
 
   forEachCounted(visit: (unit: number, times: number) => void): void {
-    for (const unit of this.counted) visit(unit, this.counts[unit] ?? 0);
+    for (let index = 0; index < this.countedLength; index += 1) {
+      const unit = this.counted[index] ?? 0;
+      visit(unit, this.counts[unit] ?? 0);
+    }
   }
 
   rarityOfCounted(): number {
-    return this.rarity(this.counted.length);
+    return this.rarity(this.countedLength);
   }
 
   scoreCounted(emphasis: number): void {
     const { sums, counts, damping } = this;
     const weight = emphasis * this.rarityOfCounted();
-    for (const unit of this.counted) {
-      const times = counts[unit] ?? 0;
+    this.forEachCounted((unit, times) => {
       const match = (times * (SATURATION + 1)) / (times + (damping[unit] ?? 0));
       sums[unit] = (sums[unit] ?? 0) + weight * match;
       counts[unit] = 0;
-    }
-    this.counted = [];
+    });
+    this.countedLength = 0;
     this.questionWeight += weight;
     this.scale = 1 / Math.sqrt(this.questionWeight * this.rarity(0));
   }
 
   /**
-   * The geometric mean of how much of the question the unit matches, and of how many of the rarest
-   * terms that is worth. So one threshold fits short and long questions, small and large courses.
+   * The unit's sum, measured against the whole question's weight and against that of the rarest
+   * possible term: the geometric mean of the two. So one threshold fits short and long questions,
+   * small and large courses.
    */
   scoreOf(unit: number): number {
     return (this.sums[unit] ?? 0) * this.scale;
