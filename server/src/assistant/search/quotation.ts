@@ -1,7 +1,7 @@
 import type { Passage } from '@fernleaf/contract';
 
-import { splitSentences } from '../../booklet-parser/sentences';
 import { termsOf, wordsOf, type Language } from './terms';
+import { splitSentences } from '../../booklet-parser/sentences';
 
 export interface Quotation {
   text: string;

@@ -33,6 +33,8 @@ export function createRanker(
 ): (words: string[]) => Ranking {
   const { entryOfSentence, wordsInSentence, sentencesOfTerm } = index;
   const neighboursOf = entries.map((_, position) => findNeighbours(entries, position));
+  const firstNeighbour = neighboursOf.map(neighbours => Math.min(...neighbours));
+  const lastNeighbour = neighboursOf.map(neighbours => Math.max(...neighbours));
   const sectionOf = entries.map(({ sectionNumber }) => sectionNumber);
 
   const wordsInEntry = sumInto(wordsInSentence, sentence => [entryOfSentence[sentence] ?? 0]);
@@ -51,7 +53,10 @@ export function createRanker(
     }
     passages.forEachCounted((position, times) => {
       sections.count(sectionOf[position] ?? 0, times);
-      for (const neighbour of neighboursOf[position] ?? []) surroundings.count(neighbour, times);
+      const last = lastNeighbour[position] ?? 0;
+      for (let near = firstNeighbour[position] ?? 0; near <= last; near += 1) {
+        surroundings.count(near, times);
+      }
     });
   }
 
