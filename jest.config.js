@@ -1,13 +1,19 @@
 // Without this, Expo swaps in its own fetch, under which axios resolves with no status.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+// The tests unmount the app themselves, also in mid-test, to stand for its being killed.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 
 function project(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // The preset would pick the build for browsers, which only throws.
+      '^ws$': require.resolve('ws'),
+    },
+    setupFiles: ['./test/support/jest-setup.ts'],
   };
 }
 
@@ -17,5 +23,7 @@ const adapters = '<rootDir>/src/device/**/*.test.{ts,tsx}';
 
 module.exports = {
   projects: [project('ios', [screens, units]), project('android', [screens, adapters])],
+  globalSetup: './test/support/jest-start.cjs',
+  globalTeardown: './test/support/jest-stop.cjs',
   testTimeout: 60_000,
 };

@@ -5,7 +5,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
-    include: ['{contract,server,dev}/**/*.test.ts', 'test/{browser,server}/*.test.ts'],
+    include: ['{contract,server,dev}/**/*.test.ts', 'test/{browser,server,stores}/*.test.ts'],
     globalSetup: 'test/support/require-database.ts',
     expect: { poll: { timeout: 15_000, interval: 25 } },
     testTimeout: 30_000,

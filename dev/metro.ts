@@ -1,7 +1,7 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
-import { setTimeout as sleep } from 'node:timers/promises';
 
+import { untilAnswering } from './programs';
 import { StartupError } from '../server/src/startup-error';
 
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
@@ -31,7 +31,6 @@ export async function startMetro(
         BROWSER: 'none',
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
-        EXPO_NO_TYPESCRIPT_SETUP: '1',
         EXPO_NO_DEPENDENCY_VALIDATION: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
         EXPO_PUBLIC_API_URL: serverUrl,
@@ -39,12 +38,6 @@ export async function startMetro(
       },
     }
   );
-  process.once('exit', () => metro.kill());
-
-  while (metro.exitCode === null) {
-    const response = await fetch(`http://127.0.0.1:${port}/status`).catch(() => null);
-    if (response?.ok) return metro;
-    await sleep(250);
-  }
+  if (await untilAnswering(metro, `http://127.0.0.1:${port}/status`)) return metro;
   throw new StartupError(`Metro on port ${port} has stopped; its reason is printed above.`);
 }

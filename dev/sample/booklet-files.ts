@@ -1,8 +1,5 @@
-import { buffer } from 'node:stream/consumers';
-
 import escape from 'escape-html';
 import { strToU8, zipSync } from 'fflate';
-import PdfDocument from 'pdfkit';
 
 interface Section {
   heading: string;
@@ -32,20 +29,6 @@ function markupOf({ heading, paragraphs }: Section): string {
 export function toHtml({ title, language, sections }: Manuscript): string {
   return `<!doctype html><html lang="${language}"><meta charset="utf-8"><title>${escape(title)}</title>
 <h1>${escape(title)}</h1>${sections.map(markupOf).join('\n')}</html>`;
-}
-
-export function toPdf({ title, language, sections }: Manuscript): Promise<Buffer> {
-  const pdf = new PdfDocument({ size: 'A5', margin: 44, lang: language, info: { Title: title } });
-  pdf.font('Helvetica-Bold').fontSize(22).text(title).moveDown();
-  sections.forEach(({ heading, paragraphs }, index) => {
-    if (index > 0) pdf.addPage();
-    pdf.outline.addItem(heading);
-    pdf.font('Helvetica-Bold').fontSize(16).text(heading).moveDown(0.5);
-    pdf.font('Times-Roman').fontSize(13);
-    for (const text of paragraphs) pdf.text(text, { lineGap: 3 }).moveDown();
-  });
-  pdf.end();
-  return buffer(pdf);
 }
 
 const CONTAINER = `<container version="1.0" xmlns="urn:oasis:names:tc:opendocument:xmlns:container">

@@ -3,7 +3,8 @@ import { readFile } from 'node:fs/promises';
 import type { MailThread, Page } from '@fernleaf/contract';
 import { subDays } from 'date-fns/subDays';
 
-import { parseManuscript, toEpub, toHtml, toPdf } from './booklet-files';
+import { parseManuscript, toEpub, toHtml } from './booklet-files';
+import { toPdf } from './booklet-pdf';
 import { SAMPLE_COURSES, type SampleCourse } from './courses';
 import { SAMPLE_FAQ, SAMPLE_MAIL, SAMPLE_NEWS } from './editorial';
 import { SAMPLE_STUDENTS } from './logins';

@@ -1,9 +1,21 @@
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { PageStyle } from '@/device/booklet-views';
 import { darkColors, lightColors, useIsDark } from '@/theme';
 
 import { usePreference } from './usePreference';
+
+export const TEXT_SCALES = [0.85, 1, 1.15, 1.3, 1.5, 1.75, 2];
+
+export function useTextScale(): [number, (scale: number) => void] {
+  const [chosen, choose] = usePreference('textScale');
+  const { fontScale } = useWindowDimensions();
+  return [
+    chosen ?? TEXT_SCALES.find(scale => scale >= fontScale) ?? Math.max(...TEXT_SCALES),
+    choose,
+  ];
+}
 
 export function useDarkPage(): [boolean, (isDark: boolean) => void] {
   const [chosen, choose] = usePreference('darkPage');
@@ -12,7 +24,7 @@ export function useDarkPage(): [boolean, (isDark: boolean) => void] {
 }
 
 export function usePageStyle(): PageStyle {
-  const [textScale] = usePreference('textScale');
+  const [textScale] = useTextScale();
   const [isDark] = useDarkPage();
   return useMemo(() => {
     const [pageColor, textColor, linkColor] = isDark

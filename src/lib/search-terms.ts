@@ -32,7 +32,7 @@ export function matchesQuery(text: string, query: string): boolean {
 
 /** The words around the place where the longest term, as the most telling one, first occurs. */
 export function excerptOf(text: string, terms: string[]): ExcerptPart[] {
-  const pieces = splitAtWords(text);
+  const pieces = splitAtWords(text.replace(/\s+/g, ' '));
   const longest = terms.reduce((a, b) => (b.length > a.length ? b : a), '');
   const found = pieces.findIndex(piece => foldText(piece).startsWith(longest));
   const start = Math.max(0, found - 2 * WORDS_BEFORE);

@@ -6,8 +6,8 @@ import type { StudentCore } from './student-core';
 export interface PreferenceValues {
   format: BookletFormat;
   allowMobileData: boolean;
-  textScale: number;
-  /** Null follows the phone's own setting. */
+  /** For both, null follows the phone's own setting. */
+  textScale: number | null;
   darkPage: boolean | null;
   /** The key of the booklet file that was opened last. */
   lastOpened: string | null;
@@ -18,7 +18,7 @@ export interface PreferenceValues {
 const DEFAULTS: PreferenceValues = {
   format: 'epub',
   allowMobileData: false,
-  textScale: 1,
+  textScale: null,
   darkPage: null,
   lastOpened: null,
   seenResults: [],

@@ -17,10 +17,9 @@ export interface Push {
 /** Quiet hours go by the student's own clock, so they follow the phone into a new time zone. */
 async function followTimeZone({ api, cache, device }: StudentCore): Promise<void> {
   const timeZone = device.system.timeZone();
-  const isElsewhere = (cache.get(me)?.quietHours?.timeZone ?? timeZone) !== timeZone;
-  const quietHours = isElsewhere && (await cache.refresh(me)) && cache.get(me)?.quietHours;
-  if (quietHours)
-    cache.put(me, await saveSettings(api, { quietHours: { ...quietHours, timeZone } }));
+  const quietHours = (await cache.refresh(me)) && cache.get(me)?.quietHours;
+  if (!quietHours || quietHours.timeZone === timeZone) return;
+  cache.put(me, await saveSettings(api, { quietHours: { ...quietHours, timeZone } }));
 }
 
 export function startPush(core: StudentCore): Push {

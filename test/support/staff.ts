@@ -80,6 +80,25 @@ export function createStaff(serverUrl) {
       return thread;
     },
 
+    /** The student's threads, each with its messages. */
+    async mailFrom(student) {
+      const threads = [];
+      for (let cursor = ''; cursor !== null;) {
+        const page = await office.get(`/threads?cursor=${cursor}`);
+        threads.push(...page.items.filter(({ studentId }) => studentId === student.id));
+        cursor = page.nextCursor;
+      }
+      for (const thread of threads)
+        thread.messages = (await office.get(`/threads/${thread.id}/messages`)).items;
+      return threads;
+    },
+
+    /** A change of account ends a student's sign-ins, so this changes it and changes it back. */
+    async endSignIns(student) {
+      await save('students', { ...student, authId: randomUUID() });
+      await save('students', student);
+    },
+
     postNews: (fields = {}) =>
       save('news', {
         title: 'Library hours',

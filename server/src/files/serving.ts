@@ -37,11 +37,12 @@ export async function sendFile(
   if (range) {
     reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${file.sizeBytes}`);
   }
+  const asciiName = file.fileName.replace(/[^ -~]/g, '_');
   return reply
     .headers({
       'content-type': file.contentType,
       'content-length': range ? range.end - range.start + 1 : file.sizeBytes,
-      'content-disposition': contentDisposition(file.fileName, { fallback: false }),
+      'content-disposition': contentDisposition(file.fileName, { fallback: asciiName }),
       'content-security-policy': 'sandbox',
       'accept-ranges': 'bytes',
       etag: `"${file.sha256}"`,

@@ -40,8 +40,9 @@ export function AnswerBubble({
 }): ReactNode {
   const { t } = useTranslation();
   if (answer.sources.length > 0) {
+    // A quotation may end in mid-sentence.
     return (
-      <Bubble avatar="sparkles" text={answer.text}>
+      <Bubble avatar="sparkles" text={answer.text.replace(/[,;]$/, ' …')}>
         {answer.sources.map((source, index) => (
           <SourceLink key={index} source={source} />
         ))}

@@ -50,7 +50,7 @@ export function CourseSummary({ course, bookletCount, children }: Props): ReactN
           <Button
             grow
             tone="primary"
-            icon="flag"
+            icon="locate"
             label={t('target.title')}
             onPress={() => router.navigate(routes.targetGrade(course.id))}
           />

@@ -39,7 +39,7 @@ export const CourseHeader = memo(function CourseHeader({ id, title, summary }: P
           </Row>
         </Column>
         <IconButton
-          icon="flag"
+          icon="locate"
           tone="primary"
           label={t('target.openFor', { title })}
           onPress={() => router.navigate(routes.targetGrade(id))}

@@ -27,7 +27,7 @@ export function GradeChart({ points, target }: Props): ReactNode {
   const x = (index: number): number =>
     MARGIN + (width - 2 * MARGIN) * (points.length > 1 ? index / (points.length - 1) : 0.5);
   const y = (grade: number): number =>
-    MARGIN + ((HEIGHT - 2 * MARGIN) * (grade - MIN_GRADE)) / (MAX_GRADE - MIN_GRADE);
+    MARGIN + ((HEIGHT - 2 * MARGIN) * (MAX_GRADE - grade)) / (MAX_GRADE - MIN_GRADE);
   const across = (grade: number): object => ({ x1: 0, x2: width, y1: y(grade), y2: y(grade) });
   const dates = new Set(
     [...points.slice(0, 1), ...points.slice(-1)].map(({ gradedAt }) => formats.date(gradedAt))

@@ -29,7 +29,7 @@ function OutlookNotice({ outlook }: { outlook: Outlook }): ReactNode {
     case 'within-reach':
       return (
         <Notice
-          icon="flag"
+          icon="locate"
           text={t('target.needed', { count: outlook.remaining, grade: grade(outlook.needed) })}
         />
       );

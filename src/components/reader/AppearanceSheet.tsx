@@ -2,17 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Divider, IconButton, ListRow, Row, Sheet, ToggleRow } from '@/components/ui';
-import { useDarkPage } from '@/hooks/usePageStyle';
-import { usePreference } from '@/hooks/usePreference';
-
-const SCALES = [0.85, 1, 1.15, 1.3, 1.5, 1.75, 2];
+import { TEXT_SCALES, useDarkPage, useTextScale } from '@/hooks/usePageStyle';
 
 export function AppearanceSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const [scale, setScale] = usePreference('textScale');
+  const [scale, setScale] = useTextScale();
   const [isDark, setDark] = useDarkPage();
-  const smaller = SCALES[SCALES.indexOf(scale) - 1] ?? scale;
-  const larger = SCALES[SCALES.indexOf(scale) + 1] ?? scale;
+  const smaller = TEXT_SCALES[TEXT_SCALES.indexOf(scale) - 1] ?? scale;
+  const larger = TEXT_SCALES[TEXT_SCALES.indexOf(scale) + 1] ?? scale;
   return (
     <Sheet title={t('reader.appearance')} onClose={onClose}>
       <ListRow

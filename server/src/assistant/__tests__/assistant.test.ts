@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeEach, expect, test, vi } from 'vitest';
 
-import { toEpub, toHtml, toPdf } from '../../../../dev/sample/booklet-files';
+import { toEpub, toHtml } from '../../../../dev/sample/booklet-files';
+import { toPdf } from '../../../../dev/sample/booklet-pdf';
 import { createClient } from '../../../../test/support/client';
 import { HEART } from '../../../../test/support/files';
 import { jobsDone, sharedCampus } from '../../../../test/support/shared-campus';

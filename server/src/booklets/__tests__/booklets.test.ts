@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { toHtml, toPdf } from '../../../../dev/sample/booklet-files';
+import { toHtml } from '../../../../dev/sample/booklet-files';
+import { toPdf } from '../../../../dev/sample/booklet-pdf';
 import { HEART, pdfOf, PNG } from '../../../../test/support/files';
 import { jobsDone, sharedCampus } from '../../../../test/support/shared-campus';
 import { signedUrlOf } from '../../files/signed-urls';
