@@ -35,7 +35,7 @@ module.exports = defineConfig([
         {
           alphabetize: { order: 'asc' },
           'newlines-between': 'always',
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
         },
       ],
     },

@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 
+import type { FindSignIn } from './auth/access-tokens';
 import type { BookletParser } from './booklet-parser/booklet-parser';
 import type { Database } from './database/connection';
 import type { Parts } from './parts';
@@ -9,6 +10,7 @@ import type { Settings } from './settings';
 export interface Context extends Parts {
   settings: Settings;
   db: Database;
+  findSignIn: FindSignIn;
   bookletParser: BookletParser;
   log: FastifyBaseLogger;
 }

@@ -1,5 +1,6 @@
 import { assessmentRoutes } from './assessments/routes';
 import { assistantRoutes } from './assistant/routes';
+import { createSignInFinder } from './auth/access-tokens';
 import { authRoutes } from './auth/routes';
 import { createBookletParser } from './booklet-parser/booklet-parser';
 import { bookletTextRoutes } from './booklet-text/routes';
@@ -54,7 +55,14 @@ export async function createServer(settings: Settings, parts: Parts): Promise<Ap
   const app = await createApp(settings, parts.logStream);
   const db = openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
   const bookletParser = createBookletParser();
-  const context: Context = { ...parts, settings, db, bookletParser, log: app.log };
+  const context: Context = {
+    ...parts,
+    settings,
+    db,
+    findSignIn: createSignInFinder(db),
+    bookletParser,
+    log: app.log,
+  };
 
   const jobs = startJobs(context);
   app.addHook('onClose', async () => {

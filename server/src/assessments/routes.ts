@@ -1,10 +1,11 @@
 import { Assessment, AssessmentInput, IdParams, listOf } from '@fernleaf/contract/schemas';
 
 import type { Context } from '../context';
-import { deleteAssessment, saveAssessment } from './grading';
-import { listAssessments } from './queries';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/openapi';
+
+import { deleteAssessment, saveAssessment } from './grading';
+import { listAssessments } from './queries';
 
 export function assessmentRoutes(app: App, { db }: Context): void {
   app.get(

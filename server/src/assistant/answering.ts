@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Answer, Question } from '@fernleaf/contract';
 
 import type { Context } from '../context';
+
 import type { CourseIndexes } from './course-indexes';
 import { type Chat, listRecentTurns, recordTurn, replaceAnswer } from './questions';
 

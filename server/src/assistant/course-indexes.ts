@@ -6,6 +6,7 @@ import { LRUCache } from 'lru-cache';
 import { getText } from '../booklet-text/queries';
 import type { Context } from '../context';
 import type { Database } from '../database/connection';
+
 import { type BookletPassages, buildCourseIndex, type CourseIndex } from './search/course-index';
 
 const MEMORY_FOR_INDEXES = 128 * MB;

@@ -11,7 +11,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../database/connection';
 import { takeTurn } from '../database/expressions';
 import type { Tables } from '../database/tables';
-import { positionedBefore, toPage } from '../http/paging';
+import { readPositionCursor, toPage } from '../http/paging';
 import { Refusal } from '../http/refusals';
 
 const PAGE_SIZE = 30;
@@ -99,7 +99,7 @@ export async function listHistory(
 ): Promise<Page<AssistantMessage>> {
   const rows = await selectChat(db, chat)
     .select(['id', 'position', 'text', 'answer', 'sources', 'createdAt'])
-    .where(positionedBefore(cursor))
+    .where('position', '<', readPositionCursor(cursor))
     .orderBy('position', 'desc')
     .limit(PAGE_SIZE + 1)
     .execute();

@@ -8,11 +8,12 @@ import {
 } from '@fernleaf/contract/schemas';
 
 import type { Context } from '../context';
+import { requireEnrolment, requireReadable } from '../courses/enrolments';
+import type { App } from '../http/app';
+
 import { answerQuestion } from './answering';
 import { createCourseIndexes } from './course-indexes';
 import { type Chat, countRemaining, listHistory } from './questions';
-import { requireEnrolment, requireReadable } from '../courses/enrolments';
-import type { App } from '../http/app';
 
 export function assistantRoutes(app: App, context: Context): void {
   const { db, settings } = context;

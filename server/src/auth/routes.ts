@@ -1,11 +1,12 @@
 import { AuthConfig, RefreshTokenInput, SignInGrant, Tokens } from '@fernleaf/contract/schemas';
 
 import type { Context } from '../context';
-import { beginSignIn, endSignIn, renewSignIn } from './sign-ins';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/openapi';
 import { Refusal, unauthorized } from '../http/refusals';
 import { findStudentId } from '../students/queries';
+
+import { beginSignIn, endSignIn, renewSignIn } from './sign-ins';
 
 export function authRoutes(app: App, { db, settings, signInService }: Context): void {
   app.get(

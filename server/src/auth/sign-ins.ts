@@ -1,22 +1,14 @@
 import { ACCESS_TOKEN_SECONDS, REFRESH_TOKEN_DAYS, type Tokens } from '@fernleaf/contract';
 
-import { hashToken, newToken, sign } from './secrets';
 import type { Database } from '../database/connection';
 import { daysFromNow, NOW, secondsFromNow } from '../database/expressions';
 import { announceSignOut } from '../live/notices';
 
+import { hashToken, newToken, sign } from './secrets';
+
 export interface SignIn {
   signInId: string;
   studentId: string;
-}
-
-export function findSignIn(db: Database, accessToken: string): Promise<SignIn | undefined> {
-  return db
-    .selectFrom('accessTokens')
-    .select(['signInId', 'studentId'])
-    .where('hash', '=', hashToken(accessToken))
-    .where('expiresAt', '>', NOW)
-    .executeTakeFirst();
 }
 
 async function issueTokens(

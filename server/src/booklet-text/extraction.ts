@@ -2,10 +2,11 @@ import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 
 import type { Context } from '../context';
-import { getText, saveText } from './queries';
 import { findFile } from '../files/queries';
 import { withScratchFile } from '../files/scratch';
 import type { Jobs } from '../jobs/queue';
+
+import { getText, saveText } from './queries';
 
 export async function extractText(
   { db, fileStore, bookletParser }: Context,

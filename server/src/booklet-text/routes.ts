@@ -2,8 +2,9 @@ import { BookletFormatParams, BookletText } from '@fernleaf/contract/schemas';
 
 import { getReadableFile } from '../booklets/queries';
 import type { Context } from '../context';
-import { getText } from './queries';
 import type { App } from '../http/app';
+
+import { getText } from './queries';
 
 export function bookletTextRoutes(app: App, { db }: Context): void {
   app.get(

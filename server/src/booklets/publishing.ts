@@ -7,13 +7,14 @@ import {
   type PublishedBooklet,
 } from '@fernleaf/contract';
 
-import { getPublishedBooklet } from './queries';
 import type { Database } from '../database/connection';
 import { takeTurn } from '../database/expressions';
 import { saveRecord } from '../database/records';
 import { BACK_OFFICE, getOwnUpload } from '../files/queries';
 import { invalid } from '../http/refusals';
 import { enqueue } from '../jobs/queue';
+
+import { getPublishedBooklet } from './queries';
 
 type FormatFile = FileRef & { format: BookletFormat };
 

@@ -7,11 +7,12 @@ import {
 } from '@fernleaf/contract/schemas';
 
 import type { Context } from '../context';
-import { publishBooklet, withdrawBooklet } from './publishing';
-import { getPublishedBooklet, getReadableFile } from './queries';
 import { signedUrlOf } from '../files/signed-urls';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/openapi';
+
+import { publishBooklet, withdrawBooklet } from './publishing';
+import { getPublishedBooklet, getReadableFile } from './queries';
 
 export function bookletRoutes(app: App, { db, settings }: Context): void {
   app.get(

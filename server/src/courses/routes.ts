@@ -11,11 +11,12 @@ import {
 } from '@fernleaf/contract/schemas';
 
 import type { Context } from '../context';
-import { requireEnrolment, requireReadable, saveEnrolment } from './enrolments';
-import { listCourses, listModules } from './queries';
 import { deleteRecord, saveRecord } from '../database/records';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/openapi';
+
+import { saveEnrolment } from './enrolments';
+import { listCourses, listModules } from './queries';
 
 export function courseRoutes(app: App, { db }: Context): void {
   app.get(
@@ -33,10 +34,7 @@ export function courseRoutes(app: App, { db }: Context): void {
         response: { 200: listOf(Module) },
       },
     },
-    async ({ signIn, params }) => {
-      requireReadable(await requireEnrolment(db, signIn.studentId, params.id));
-      return { items: await listModules(db, params.id) };
-    }
+    async ({ signIn, params }) => ({ items: await listModules(db, signIn.studentId, params.id) })
   );
 
   const write = { params: IdParams, response: NO_CONTENT };

@@ -1,5 +1,3 @@
-import { hash } from 'node:crypto';
-
 import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
@@ -37,12 +35,18 @@ export function createPool(config: pg.PoolConfig): pg.Pool {
  * It keeps every distinct text, so pass lists as one array (`isAnyOf`), not as `in (…)`.
  */
 function withPreparedStatements(pool: pg.Pool): PostgresPool {
+  const names = new Map<string, string>();
+  function nameOf(text: string): string | undefined {
+    if (!names.has(text)) names.set(text, `statement ${names.size}`);
+    return names.get(text);
+  }
+
   return {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
       const query = (text: string, values: unknown[]): unknown =>
-        client.query({ name: hash('sha1', text), text, values });
+        client.query({ name: nameOf(text), text, values });
       return { query, release: () => client.release() } as PostgresPoolClient;
     },
   };

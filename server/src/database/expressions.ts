@@ -1,4 +1,4 @@
-import { type RawBuilder, sql } from 'kysely';
+import { type AliasedRawBuilder, type RawBuilder, sql } from 'kysely';
 
 import type { Database } from './connection';
 
@@ -11,6 +11,11 @@ export function secondsFromNow(seconds: number): RawBuilder<string> {
 
 export function daysFromNow(days: number): RawBuilder<string> {
   return secondsFromNow(days * 86_400);
+}
+
+/** A time as the API writes it, for rows that PostgreSQL itself turns into JSON. */
+export function isoTime<Column extends string>(column: Column): AliasedRawBuilder<string, Column> {
+  return sql<string>`to_char(${sql.ref(column)}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`.as(column);
 }
 
 export function isAnyOf(column: string, values: readonly string[]): RawBuilder<boolean> {

@@ -4,6 +4,7 @@ import type pg from 'pg';
 
 import { codeOf } from '../error-code';
 import { StartupError } from '../startup-error';
+
 import { createPool } from './connection';
 import * as people from './migrations/001-people';
 import * as courses from './migrations/002-courses';

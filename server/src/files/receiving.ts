@@ -5,8 +5,9 @@ import { MB } from '@fernleaf/contract';
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromFile } from 'file-type';
 
-import { withScratchFile } from './scratch';
 import { invalid, Refusal, tooLarge } from '../http/refusals';
+
+import { withScratchFile } from './scratch';
 
 export interface ReceivedFile {
   path: string;

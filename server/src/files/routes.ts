@@ -3,14 +3,15 @@ import { FileRef, FileRefInput, StaffUpload } from '@fernleaf/contract/schemas';
 import { z } from 'zod';
 
 import type { Context } from '../context';
+import type { App } from '../http/app';
+import { FILE_UPLOAD } from '../http/openapi';
+import { notFound, Refusal } from '../http/refusals';
+
 import { findFile } from './queries';
 import { receiveFile } from './receiving';
 import { sendFile } from './serving';
 import { isValidlySigned } from './signed-urls';
 import { storeAttachment, storeStaffFile } from './uploads';
-import type { App } from '../http/app';
-import { FILE_UPLOAD } from '../http/openapi';
-import { notFound, Refusal } from '../http/refusals';
 
 const ATTACHMENTS_PER_MINUTE = 60;
 

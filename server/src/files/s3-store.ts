@@ -5,6 +5,7 @@ import type { Readable } from 'node:stream';
 import { S3 } from '@aws-sdk/client-s3';
 
 import type { Settings } from '../settings';
+
 import type { FileStore } from './file-store';
 
 type S3Settings = Pick<Settings, keyof Settings & `S3_${string}`>;

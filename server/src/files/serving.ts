@@ -5,8 +5,9 @@ import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import parseRange from 'range-parser';
 
-import type { ByteRange, FileStore } from './file-store';
 import { Refusal, unavailable } from '../http/refusals';
+
+import type { ByteRange, FileStore } from './file-store';
 
 const UNSATISFIABLE = -1;
 

@@ -14,12 +14,13 @@ import {
 
 import { ParserLimitError } from '../booklet-parser/booklet-parser';
 import type { Context } from '../context';
+import { daysFromNow } from '../database/expressions';
+import { tooLarge, unavailable, wrongType } from '../http/refusals';
+
 import { BACK_OFFICE } from './queries';
 import type { ReceivedFile } from './receiving';
 import { removeFile } from './removal';
 import { withScratchFile } from './scratch';
-import { daysFromNow } from '../database/expressions';
-import { tooLarge, unavailable, wrongType } from '../http/refusals';
 
 const UNUSED_FILE_DAYS = 7;
 

@@ -1,8 +1,9 @@
 import type { FastifyRequest } from 'fastify';
 
 import { isSameSecret } from '../auth/secrets';
-import { findSignIn, type SignIn } from '../auth/sign-ins';
+import type { SignIn } from '../auth/sign-ins';
 import type { Context } from '../context';
+
 import type { App } from './app';
 import { unauthorized } from './refusals';
 
@@ -39,14 +40,14 @@ function bearerOf(request: FastifyRequest): string {
   return request.headers.authorization?.match(/^Bearer +(.+)$/i)?.[1] ?? '';
 }
 
-export function guardRoutes(app: App, { db, settings }: Context): void {
+export function guardRoutes(app: App, { findSignIn, settings }: Context): void {
   const keys = { backOffice: settings.BACK_OFFICE_KEY, webCampus: settings.WEB_CAMPUS_KEY };
 
   app.decorateRequest('signIn');
   app.addHook('onRequest', async request => {
     const caller = callerOf(request.routeOptions.url);
     if (caller === 'student') {
-      const signIn = await findSignIn(db, bearerOf(request));
+      const signIn = await findSignIn(bearerOf(request));
       if (!signIn) throw unauthorized('The access token is missing, wrong or expired.');
       request.signIn = signIn;
     } else if (caller !== 'anyone' && !isSameSecret(bearerOf(request), keys[caller])) {

@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import etag from '@fastify/etag';
 import multipart from '@fastify/multipart';
 import websocket from '@fastify/websocket';
@@ -14,6 +16,7 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 
 import type { Parts } from '../parts';
 import type { Settings } from '../settings';
+
 import { compressReply } from './compression';
 import { describeForLog, sendError } from './error-handler';
 import { acceptJson } from './json-bodies';
@@ -72,7 +75,7 @@ export async function createApp(settings: Settings, logStream: Parts['logStream'
     options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
     errorHandler: (_error, socket) => socket.terminate(),
   });
-  await app.register(etag, { weak: true });
+  await app.register(etag, { weak: true, hashFn: body => hash('sha256', body, 'base64url') });
   app.addHook('onSend', compressReply);
   return app;
 }

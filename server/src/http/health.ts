@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 
 import type { Context } from '../context';
+
 import type { App } from './app';
 
 const Health = z.object({ status: z.string() });

@@ -1,6 +1,5 @@
 import type { Page } from '@fernleaf/contract';
 import { Id, Timestamp } from '@fernleaf/contract/schemas';
-import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 
 import { invalid } from './refusals';
@@ -17,16 +16,14 @@ function readCursor<T>(schema: z.ZodType<T>, cursor: string): T {
   }
 }
 
-/** The rows past the cursor, in a list ordered by a time and then by id, newest first. */
-export function olderThan(timeColumn: string, cursor: string | undefined): RawBuilder<boolean> {
-  if (!cursor) return sql`true`;
-  const [time, id] = readCursor(TimeCursor, cursor);
-  return sql`(${sql.ref(timeColumn)}, id) < (${time}, ${id})`;
+/** For a list ordered by a time and then by id, newest first: the row at which to go on. */
+export function readTimeCursor(cursor: string | undefined): [time: string, id: string] {
+  return cursor ? readCursor(TimeCursor, cursor) : ['infinity', ''];
 }
 
-/** The rows past the cursor, in a list ordered by `position`, newest first. */
-export function positionedBefore(cursor: string | undefined): RawBuilder<boolean> {
-  return cursor ? sql`position < ${readCursor(PositionCursor, cursor)}::bigint` : sql`true`;
+/** For a list ordered by `position`, newest first. */
+export function readPositionCursor(cursor: string | undefined): number {
+  return cursor ? readCursor(PositionCursor, cursor) : Number.MAX_SAFE_INTEGER;
 }
 
 /** Query `size + 1` rows: the extra one tells that there is a further page. */

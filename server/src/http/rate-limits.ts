@@ -1,6 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 
 import type { Settings } from '../settings';
+
 import { type Caller, callerOf } from './access';
 import type { App } from './app';
 import { Refusal } from './refusals';

@@ -1,9 +1,10 @@
 import { extractText } from '../booklet-text/extraction';
 import type { Context } from '../context';
-import type { Jobs } from './queue';
 import { clearAway } from '../housekeeping/clear-away';
 import { announceNews } from '../news/publishing';
 import { deliverPush } from '../push/delivery';
+
+import type { Jobs } from './queue';
 
 const HANDLERS: { [Name in keyof Jobs]: (context: Context, job: Jobs[Name]) => Promise<void> } = {
   pushToStudent: deliverPush,

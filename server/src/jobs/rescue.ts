@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 
 import type { Context } from '../context';
-import type { Lane } from './lanes';
 import { isAnyOf, secondsFromNow } from '../database/expressions';
+
+import type { Lane } from './lanes';
 
 const LONGEST_BACKOFF_SECONDS = 60;
 

@@ -5,9 +5,10 @@ import { Logger, parseCrontab, run, type Runner, type TaskList } from 'graphile-
 import type pg from 'pg';
 
 import type { Context } from '../context';
+import { createPool } from '../database/connection';
+
 import { type Lane, LANES, runJob } from './lanes';
 import { rescueJobs } from './rescue';
-import { createPool } from '../database/connection';
 
 const POOL_SIZE = 8;
 

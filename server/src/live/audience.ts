@@ -1,8 +1,9 @@
 import type { WebSocket } from '@fastify/websocket';
 import { type ServerMessage, SOCKET_UNAUTHORIZED } from '@fernleaf/contract';
 
-import type { Notice } from './notices';
 import type { SignIn } from '../auth/sign-ins';
+
+import type { Notice } from './notices';
 
 /** The signed-in sockets on this server. */
 export interface Audience {

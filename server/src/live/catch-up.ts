@@ -1,6 +1,7 @@
-import type { Audience } from './audience';
 import type { Database } from '../database/connection';
 import { isAnyOf } from '../database/expressions';
+
+import type { Audience } from './audience';
 
 /** A write is stamped before it commits, so one stamped just before a gap may fall into it. */
 const COMMIT_MARGIN_MS = 10_000;

@@ -2,8 +2,8 @@ import type { WebSocket } from '@fastify/websocket';
 import { SOCKET_UNAUTHORIZED } from '@fernleaf/contract';
 import { ClientMessage } from '@fernleaf/contract/schemas';
 
-import { findSignIn } from '../auth/sign-ins';
 import type { Context } from '../context';
+
 import { type Audience, send } from './audience';
 
 const BROKE_THE_RULES = 1008;
@@ -36,7 +36,11 @@ function watchOver(socket: WebSocket, interval: number): void {
   socket.once('close', () => clearInterval(timer));
 }
 
-export function converse({ db, timing }: Context, audience: Audience, socket: WebSocket): void {
+export function converse(
+  { findSignIn, timing }: Context,
+  audience: Audience,
+  socket: WebSocket
+): void {
   let hasSentToken = false;
   const deadline = setTimeout(
     () => socket.close(SOCKET_UNAUTHORIZED, 'No token'),
@@ -48,7 +52,7 @@ export function converse({ db, timing }: Context, audience: Audience, socket: We
   async function authenticate(token: string): Promise<void> {
     hasSentToken = true;
     clearTimeout(deadline);
-    const signIn = await findSignIn(db, token);
+    const signIn = await findSignIn(token);
     if (!signIn) return socket.close(SOCKET_UNAUTHORIZED, 'Token refused');
     if (socket.readyState !== socket.OPEN) return;
     audience.admit(socket, signIn);

@@ -3,8 +3,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 
 import type { Context } from '../context';
-import { CHANNEL, type Notice } from './notices';
 import { CONNECT_TIMEOUT_MS } from '../database/connection';
+
+import { CHANNEL, type Notice } from './notices';
 
 interface Handlers {
   onNotice(notice: Notice): void;

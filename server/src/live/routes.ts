@@ -1,9 +1,10 @@
 import type { Context } from '../context';
+import type { App } from '../http/app';
+
 import { createAudience } from './audience';
 import { catchUp, closeEndedSignIns } from './catch-up';
 import { converse } from './conversation';
 import { listenForNotices } from './listener';
-import type { App } from '../http/app';
 
 export async function liveRoutes(app: App, context: Context): Promise<void> {
   const { db, log, timing } = context;

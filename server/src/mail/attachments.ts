@@ -8,12 +8,13 @@ import {
 } from '@fernleaf/contract';
 
 import type { Context } from '../context';
-import { findMessage } from './messages';
-import { getThread, type Reader } from './threads';
 import type { Database } from '../database/connection';
 import { getOwnUpload } from '../files/queries';
 import { signedUrlOf } from '../files/signed-urls';
 import { invalid, notFound } from '../http/refusals';
+
+import { findMessage } from './messages';
+import { getThread, type Reader } from './threads';
 
 export async function resolveAttachment(
   db: Database,

@@ -1,18 +1,22 @@
-import type { MailMessage, MessagePage } from '@fernleaf/contract';
-import { type SelectQueryBuilder, sql } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { MailMessage, MailThread, MessagePage } from '@fernleaf/contract';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 
-import { getThread, type Reader } from './threads';
+import { compileOnce } from '../database/compile-once';
 import type { Database } from '../database/connection';
+import { isoTime } from '../database/expressions';
 import type { Tables } from '../database/tables';
 import { FILE_REF } from '../files/queries';
-import { positionedBefore, toPage } from '../http/paging';
+import { readPositionCursor, toPage } from '../http/paging';
+import { notFound } from '../http/refusals';
+
+import { type Reader, THREAD, visibleTo } from './threads';
 
 const PAGE_SIZE = 30;
 
 function selectMessages(
   db: Database,
-  threadId: string
+  threadId: string | RawBuilder<string>
 ): SelectQueryBuilder<Tables, 'messages', MailMessage> {
   return db
     .selectFrom('messages')
@@ -25,7 +29,7 @@ function selectMessages(
       jsonObjectFrom(
         selectFrom('files').select(FILE_REF).whereRef('objectKey', '=', 'attachment')
       ).as('attachment'),
-      'sentAt',
+      isoTime('sentAt'),
       sql.lit('sent' as const).as('sendState'),
     ])
     .where('threadId', '=', threadId);
@@ -39,18 +43,34 @@ export function findMessage(
   return selectMessages(db, threadId).where('id', '=', id).executeTakeFirst();
 }
 
+type ThreadRow = { thread: MailThread | null; messages: MailMessage[] };
+
+const selectThread = compileOnce<[Reader, string, number], ThreadRow>(
+  (db, reader, threadId, position) => {
+    const thread = db
+      .selectFrom('threads')
+      .select(THREAD)
+      .where('id', '=', threadId)
+      .where(visibleTo(reader));
+    const messages = selectMessages(db, threadId)
+      .where('position', '<', sql<number>`${position}::bigint`)
+      .orderBy('position', 'desc')
+      .limit(sql.lit(PAGE_SIZE + 1));
+    return db.selectNoFrom([
+      jsonObjectFrom(thread).as('thread'),
+      jsonArrayFrom(messages).as('messages'),
+    ]);
+  }
+);
+
 export async function listMessages(
   db: Database,
   reader: Reader,
   threadId: string,
   cursor: string | undefined
 ): Promise<MessagePage> {
-  const thread = await getThread(db, reader, threadId);
-  const rows = await selectMessages(db, threadId)
-    .where(positionedBefore(cursor))
-    .orderBy('position', 'desc')
-    .limit(PAGE_SIZE + 1)
-    .execute();
-  const { items, nextCursor } = toPage(rows, PAGE_SIZE, ({ position }) => position);
-  return { thread, items: items.reverse(), nextCursor };
+  const [row] = await selectThread(db, reader, threadId, readPositionCursor(cursor));
+  if (!row?.thread) throw notFound('thread');
+  const { items, nextCursor } = toPage(row.messages, PAGE_SIZE, ({ position }) => position);
+  return { thread: row.thread, items: items.reverse(), nextCursor };
 }

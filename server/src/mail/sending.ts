@@ -1,15 +1,16 @@
 import type { MailMessage, MailThread, NewMessage, NewThread } from '@fernleaf/contract';
 import { sql } from 'kysely';
 
-import { resolveAttachment } from './attachments';
-import { findMessage } from './messages';
-import { ensureThread, getThread, type Reader, visibleTo } from './threads';
 import { findEnrolmentStatus } from '../courses/enrolments';
 import type { Database } from '../database/connection';
 import { BACK_OFFICE } from '../files/queries';
 import { conflict, invalid, notFound } from '../http/refusals';
 import { announce } from '../live/notices';
 import { pushToStudent } from '../push/queueing';
+
+import { resolveAttachment } from './attachments';
+import { findMessage } from './messages';
+import { ensureThread, getThread, type Reader, visibleTo } from './threads';
 
 const PREVIEW_LENGTH = 100;
 

@@ -13,14 +13,16 @@ import {
 import { z } from 'zod';
 
 import type { Context } from '../context';
-import { getAttachmentUrl } from './attachments';
-import { listMessages } from './messages';
-import { sendAsStaff } from './sending';
-import { listThreads, saveThread } from './threads';
 import { BACK_OFFICE } from '../files/queries';
 import { signedUrlOf } from '../files/signed-urls';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/openapi';
+
+import { getAttachmentUrl } from './attachments';
+import { listMessages } from './messages';
+import { sendAsStaff } from './sending';
+import { listAllThreads } from './thread-lists';
+import { saveThread } from './threads';
 
 export function staffMailRoutes(app: App, context: Context): void {
   const { db, settings } = context;
@@ -34,8 +36,7 @@ export function staffMailRoutes(app: App, context: Context): void {
         response: { 200: pageOf(MailThread) },
       },
     },
-    ({ query }) =>
-      listThreads(db, BACK_OFFICE, query.awaitingReply ? 'awaitingReply' : 'all', query.cursor)
+    ({ query }) => listAllThreads(db, query.awaitingReply ? 'awaitingReply' : 'all', query.cursor)
   );
 
   app.put(

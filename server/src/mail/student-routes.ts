@@ -14,13 +14,15 @@ import {
 } from '@fernleaf/contract/schemas';
 
 import type { Context } from '../context';
+import type { App } from '../http/app';
+import { NO_CONTENT } from '../http/openapi';
+
 import { getAttachmentUrl } from './attachments';
 import { listMessages } from './messages';
 import { beginThread, sendAsStudent } from './sending';
-import { getThread, listThreads } from './threads';
-import { countUnread, markRead } from './unread';
-import type { App } from '../http/app';
-import { NO_CONTENT } from '../http/openapi';
+import { listFolder } from './thread-lists';
+import { getThread } from './threads';
+import { markRead } from './unread';
 
 export function studentMailRoutes(app: App, context: Context): void {
   const { db } = context;
@@ -34,10 +36,7 @@ export function studentMailRoutes(app: App, context: Context): void {
         response: { 200: ThreadPage },
       },
     },
-    async ({ signIn, query }) => ({
-      ...(await listThreads(db, signIn.studentId, query.folder ?? 'all', query.cursor)),
-      unreadTotal: await countUnread(db, signIn.studentId),
-    })
+    ({ signIn, query }) => listFolder(db, signIn.studentId, query)
   );
 
   app.post(

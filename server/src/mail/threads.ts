@@ -1,57 +1,28 @@
-import type { MailThread, Page, StaffThreadInput } from '@fernleaf/contract';
+import type { MailThread, StaffThreadInput } from '@fernleaf/contract';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../database/connection';
-import { BACK_OFFICE } from '../files/queries';
-import { olderThan, toPage } from '../http/paging';
+import { isoTime } from '../database/expressions';
+import type { BACK_OFFICE } from '../files/queries';
 import { conflict, notFound } from '../http/refusals';
 
-const PAGE_SIZE = 20;
-
-const THREAD = [
+export const THREAD = [
   'id',
   'studentId',
   'counterpart',
   'courseId',
   'subject',
   'lastMessageId',
-  'lastMessageAt',
+  isoTime('lastMessageAt'),
   'preview',
   'unreadForStudent',
 ] as const;
 
-/** Worded as in the partial indexes, so that PostgreSQL picks those. */
-const SELECTIONS = {
-  all: sql<boolean>`"messageCount" > 0`,
-  inbox: sql<boolean>`"staffCount" > 0`,
-  sent: sql<boolean>`"messageCount" > "staffCount"`,
-  awaitingReply: sql<boolean>`"awaitingReply"`,
-};
-
 /** A student's id, or BACK_OFFICE, which may see every thread. */
 export type Reader = string | typeof BACK_OFFICE;
 
-export function visibleTo(reader: Reader): RawBuilder<boolean> {
-  return reader === BACK_OFFICE ? sql`true` : sql`"studentId" = ${reader}`;
-}
-
-export async function listThreads(
-  db: Database,
-  reader: Reader,
-  selection: keyof typeof SELECTIONS,
-  cursor: string | undefined
-): Promise<Page<MailThread>> {
-  const rows = await db
-    .selectFrom('threads')
-    .select(THREAD)
-    .where(visibleTo(reader))
-    .where(SELECTIONS[selection])
-    .where(olderThan('lastMessageAt', cursor))
-    .orderBy('lastMessageAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_SIZE + 1)
-    .execute();
-  return toPage(rows, PAGE_SIZE, ({ lastMessageAt, id }) => [lastMessageAt, id]);
+export function visibleTo(reader: Reader | RawBuilder<Reader>): RawBuilder<boolean> {
+  return sql`(${reader}::text is null or "studentId" = ${reader})`;
 }
 
 export function getThread(db: Database, reader: Reader, id: string): Promise<MailThread> {

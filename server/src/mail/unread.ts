@@ -3,15 +3,6 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { Refusal } from '../http/refusals';
 
-export async function countUnread(db: Database, studentId: string): Promise<number> {
-  const student = await db
-    .selectFrom('students')
-    .select('unreadMail')
-    .where('id', '=', studentId)
-    .executeTakeFirst();
-  return student?.unreadMail ?? 0;
-}
-
 async function staffMessagesUpTo(
   db: Database,
   threadId: string,

@@ -3,13 +3,14 @@ import { isDeepStrictEqual } from 'node:util';
 import type { NewsItem } from '@fernleaf/contract';
 
 import type { Context } from '../context';
-import { NEWS_ITEM } from './queries';
 import type { Database } from '../database/connection';
 import { NOW, takeTurn } from '../database/expressions';
 import { saveRecord } from '../database/records';
 import { enqueue, type Jobs } from '../jobs/queue';
 import { announceToEveryone } from '../live/notices';
 import { pushToEveryone } from '../push/queueing';
+
+import { NEWS_ITEM } from './queries';
 
 export function saveNews(db: Database, item: NewsItem): Promise<void> {
   return db.transaction().execute(async trx => {

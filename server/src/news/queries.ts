@@ -1,10 +1,11 @@
 import type { NewsItem, Page } from '@fernleaf/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
+import { compileOnce } from '../database/compile-once';
 import type { Database } from '../database/connection';
 import { NOW } from '../database/expressions';
 import type { Tables } from '../database/tables';
-import { olderThan, toPage } from '../http/paging';
+import { readTimeCursor, toPage } from '../http/paging';
 import { notFound } from '../http/refusals';
 
 const PAGE_SIZE = 20;
@@ -15,13 +16,16 @@ function selectPublished(db: Database): SelectQueryBuilder<Tables, 'news', NewsI
   return db.selectFrom('news').select(NEWS_ITEM).where('publishedAt', '<=', NOW);
 }
 
-export async function listNews(db: Database, cursor: string | undefined): Promise<Page<NewsItem>> {
-  const rows = await selectPublished(db)
-    .where(olderThan('publishedAt', cursor))
+const selectPage = compileOnce<[string, string], NewsItem>((db, time, id) =>
+  selectPublished(db)
+    .where(sql<boolean>`("publishedAt", id) < (${time}, ${id})`)
     .orderBy('publishedAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(PAGE_SIZE + 1)
-    .execute();
+    .limit(sql.lit(PAGE_SIZE + 1))
+);
+
+export async function listNews(db: Database, cursor?: string): Promise<Page<NewsItem>> {
+  const rows = await selectPage(db, ...readTimeCursor(cursor));
   return toPage(rows, PAGE_SIZE, ({ publishedAt, id }) => [publishedAt, id]);
 }
 

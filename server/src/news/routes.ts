@@ -1,13 +1,20 @@
 import { CursorQuery, IdParams, NewsInput, NewsItem, pageOf } from '@fernleaf/contract/schemas';
 
 import type { Context } from '../context';
-import { saveNews } from './publishing';
-import { getNewsItem, listNews } from './queries';
+import { sharedPerTick } from '../database/per-tick';
 import { deleteRecord } from '../database/records';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/openapi';
 
+import { saveNews } from './publishing';
+import { getNewsItem, listNews } from './queries';
+
 export function newsRoutes(app: App, { db }: Context): void {
+  const readNewest = sharedPerTick(async studentIds => {
+    const page = await listNews(db);
+    return studentIds.map(() => page);
+  });
+
   app.get(
     '/news',
     {
@@ -17,7 +24,8 @@ export function newsRoutes(app: App, { db }: Context): void {
         response: { 200: pageOf(NewsItem) },
       },
     },
-    ({ query }) => listNews(db, query.cursor)
+    ({ query, signIn }) =>
+      query.cursor ? listNews(db, query.cursor) : readNewest(signIn.studentId)
   );
 
   app.get(

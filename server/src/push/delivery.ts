@@ -1,12 +1,13 @@
 import type { PushTarget } from '@fernleaf/contract';
 
 import type { Context } from '../context';
+import type { PushJob } from '../jobs/queue';
+
 import { queuePush } from './queueing';
 import { quietSecondsLeft } from './quiet-hours';
 import type { Push, PushFailure } from './relay';
 import { dropTokens, findRecipients, type Recipient } from './tokens';
 import { findWording, type Wording } from './wording';
-import type { PushJob } from '../jobs/queue';
 
 /** A held push looks again this often, in case the quiet hours or the clocks have changed. */
 const QUIET_RECHECK_SECONDS = 300;

@@ -1,9 +1,10 @@
 import type { PushTarget } from '@fernleaf/contract';
 import { sql } from 'kysely';
 
-import { inBatches } from './batches';
 import type { Database } from '../database/connection';
 import { enqueue, type PushJob } from '../jobs/queue';
+
+import { inBatches } from './batches';
 
 const STUDENTS_PER_JOB = 500;
 

@@ -1,9 +1,10 @@
 import { PushRegistration } from '@fernleaf/contract/schemas';
 
 import type { Context } from '../context';
-import { registerToken } from './tokens';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/openapi';
+
+import { registerToken } from './tokens';
 
 export function pushRoutes(app: App, { db }: Context): void {
   app.post(

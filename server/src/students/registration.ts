@@ -1,10 +1,11 @@
 import type { Student, StudentInput } from '@fernleaf/contract';
 
-import { findStudentId, upsertStudent } from './queries';
 import { removeSignIn } from '../auth/sign-ins';
 import type { Database } from '../database/connection';
 import { NOW, takeTurn } from '../database/expressions';
 import { enqueue } from '../jobs/queue';
+
+import { findStudentId, upsertStudent } from './queries';
 
 async function signOutEverywhere(trx: Database, studentId: string): Promise<void> {
   const signIns = await trx

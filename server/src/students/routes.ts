@@ -1,11 +1,12 @@
 import { IdParams, SettingsChange, Student, StudentInput } from '@fernleaf/contract/schemas';
 
 import type { Context } from '../context';
-import { changeSettings, getStudent } from './queries';
-import { eraseStudent, registerStudent } from './registration';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/openapi';
 import { wakeHeldPushes } from '../push/queueing';
+
+import { changeSettings, getStudent } from './queries';
+import { eraseStudent, registerStudent } from './registration';
 
 export function studentRoutes(app: App, { db }: Context): void {
   const response = { 200: Student };

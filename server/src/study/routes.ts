@@ -10,11 +10,12 @@ import {
 import { z } from 'zod';
 
 import type { Context } from '../context';
-import { listNotes, removeNote, saveNote } from './notes';
-import { listPositions, savePosition } from './positions';
 import { requireEnrolment } from '../courses/enrolments';
 import type { App } from '../http/app';
 import { NO_CONTENT } from '../http/openapi';
+
+import { listNotes, removeNote, saveNote } from './notes';
+import { listPositions, savePosition } from './positions';
 
 /** Notes and positions are the student's own work, so a paused enrolment does not hide them. */
 export function studyRoutes(app: App, { db }: Context): void {

@@ -1,8 +1,9 @@
 import { TicketHolder, TicketInput, WebLink } from '@fernleaf/contract/schemas';
 
 import type { Context } from '../context';
-import { issueTicket, redeemTicket } from './tickets';
 import type { App } from '../http/app';
+
+import { issueTicket, redeemTicket } from './tickets';
 
 export function webCampusRoutes(app: App, { db, settings }: Context): void {
   app.post(

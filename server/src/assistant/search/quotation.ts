@@ -1,7 +1,8 @@
 import type { Passage } from '@fernleaf/contract';
 
-import { termsOf, wordsOf, type Language } from './terms';
 import { splitSentences } from '../../booklet-parser/sentences';
+
+import { termsOf, wordsOf, type Language } from './terms';
 
 export interface Quotation {
   text: string;

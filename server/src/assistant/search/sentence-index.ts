@@ -1,8 +1,9 @@
+import { splitSentences } from '../../booklet-parser/sentences';
+
 import type { Entry } from './entries';
 import { forEachInTurns } from './in-turns';
 import { MAX_QUOTATION_LENGTH } from './quotation';
 import { termsOf, wordsOf, type Language } from './terms';
-import { splitSentences } from '../../booklet-parser/sentences';
 
 /** Sentences and entries are known by their numbers, counted from 0 through the whole course. */
 export interface SentenceIndex {

@@ -4,6 +4,7 @@ import { MAX_HTML_BOOKLET_BYTES } from '@fernleaf/contract';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { createBookletParser, ParserLimitError } from '../booklet-parser';
+
 import { fileOf, newPath } from './fixtures';
 
 function startParser(limits = {}) {

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { extractText } from '../extract-text';
 import { MAX_EPUB_DOCUMENT_BYTES, MAX_PASSAGE_LENGTH } from '../limits';
+
 import { epubOf, fileOf, pdfOf } from './fixtures';
 
 async function passagesOf(format, path) {

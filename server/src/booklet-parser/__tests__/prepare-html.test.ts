@@ -5,6 +5,7 @@ import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 
 import { prepareHtml } from '../prepare-html';
+
 import { fileOf, newPath } from './fixtures';
 
 async function prepare(content: string | Uint8Array) {

@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { afterAll } from 'vitest';
 
 import { createFolderStore } from '../folder-store';
+
 import { testFileStore } from './file-store-rules';
 
 const folder = join(tmpdir(), `fernleaf-files-${randomUUID()}`);
