@@ -1,6 +1,9 @@
 import { hash } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 
+import { listen } from '../server/src/http/listen';
+import { exitWith } from '../server/src/startup-error';
+
 import { ensureDatabase } from './database';
 import { createBackOffice } from './institution/back-office-client';
 import { startInstitution } from './institution/institution';
@@ -8,8 +11,6 @@ import { startMetro } from './metro';
 import { findLanAddress, requireFreePort } from './network';
 import { fillSampleCampusOnce } from './sample/campus';
 import { createDevServer, devEnvironment, readDevSettings } from './server';
-import { listen } from '../server/src/http/listen';
-import { exitWith } from '../server/src/startup-error';
 
 const PORTS = { server: 4000, institution: 4001, phone: 8081, preview: 8082 };
 

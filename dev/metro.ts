@@ -1,8 +1,9 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 
-import { untilAnswering } from './programs';
 import { StartupError } from '../server/src/startup-error';
+
+import { untilAnswering } from './programs';
 
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 

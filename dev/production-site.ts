@@ -4,11 +4,12 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { type Database, openDatabase } from '../server/src/database/connection';
+
 import { dropDatabase, ensureDatabase } from './database';
 import { type Institution, startInstitution } from './institution/institution';
 import { type RunningProgram, startProductionServer } from './programs';
 import { devEnvironment } from './server';
-import { type Database, openDatabase } from '../server/src/database/connection';
 
 /** An empty database and an institution on https, around any number of production builds. */
 export interface ProductionSite {

@@ -1,13 +1,14 @@
 import { allowInsecureRequests } from 'openid-client';
 
-import { INSTITUTION_NAME } from './institution/html';
-import { DEV_KEYS } from './keys';
-import { openToPreview, redirectUris } from './preview-access';
 import { createSignInService } from '../server/src/auth/sign-in-service';
 import type { App } from '../server/src/http/app';
 import { createParts, type Parts } from '../server/src/parts';
 import { createServer } from '../server/src/server';
 import { readSettings, type Settings } from '../server/src/settings';
+
+import { INSTITUTION_NAME } from './institution/html';
+import { DEV_KEYS } from './keys';
+import { openToPreview, redirectUris } from './preview-access';
 
 /** The environment of a server that works with the stand-in institution. */
 export function devEnvironment(institutionUrl: string): Record<string, string> {

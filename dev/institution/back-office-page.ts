@@ -8,10 +8,11 @@ import {
 } from '@fernleaf/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
+import { SAMPLE_COURSES } from '../sample/courses';
+
 import { type BackOffice, createBackOffice } from './back-office-client';
 import { type Field, FORMS, type Submission } from './back-office-forms';
 import { html, type Markup, sendPage } from './html';
-import { SAMPLE_COURSES } from '../sample/courses';
 
 function controlOf(name: string, field: Field): Markup {
   if (typeof field === 'string') return html`<input name="${name}" value="${field}" />`;

@@ -7,6 +7,7 @@ import formbody from '@fastify/formbody';
 import Fastify from 'fastify';
 
 import { openToPreview, redirectUris } from '../preview-access';
+
 import { addBackOfficePage } from './back-office-page';
 import { addPushRelay } from './push-relay';
 import type { RelayedPush } from './relayed-push';

@@ -4,8 +4,9 @@ import type { FastifyInstance } from 'fastify';
 import type { Provider } from 'oidc-provider';
 
 import { DEV_KEYS } from '../keys';
-import { html, pageOf, sendPage } from './html';
 import { TEST_LOGINS } from '../sample/logins';
+
+import { html, pageOf, sendPage } from './html';
 
 const HOUR = 3_600;
 

@@ -5,6 +5,7 @@ import * as cookie from 'cookie';
 import type { FastifyInstance } from 'fastify';
 
 import { DEV_KEYS } from '../keys';
+
 import { html, sendPage } from './html';
 
 async function redeem(serverUrl: string, ticket: string): Promise<TicketHolder | null> {

@@ -6,11 +6,12 @@ import { system } from '@/device/native/system';
 import type { Network } from '@/device/network';
 import type { SecureStorage } from '@/device/storage';
 
+import { pollForPushes, type ShownPush } from '../stand-ins/scripted-push';
+
 import { previewBookletViews } from './booklets';
 import { databases } from './databases';
 import { files } from './files';
 import { web } from './web';
-import { pollForPushes, type ShownPush } from '../stand-ins/scripted-push';
 
 const secureStorage: SecureStorage = {
   read: storage.getItem,

@@ -26,7 +26,7 @@ export const files: Files = {
   uriOf: path => urls.get(path) ?? '',
   freeBytes: async () => null,
   sizeOf: async path => (await read(path))?.size ?? null,
-  copyIn: (uri, path) => save(path, uri),
+  moveIn: (uri, path) => save(path, uri),
   download: ({ url, path, signal }) => save(path, url, signal),
   openElsewhere: async path => void window.open(urls.get(path)),
 

@@ -3,12 +3,13 @@ import { readFile } from 'node:fs/promises';
 import type { MailThread, Page } from '@fernleaf/contract';
 import { subDays } from 'date-fns/subDays';
 
+import type { BackOffice } from '../institution/back-office-client';
+
 import { parseManuscript, toEpub, toHtml } from './booklet-files';
 import { toPdf } from './booklet-pdf';
 import { SAMPLE_COURSES, type SampleCourse } from './courses';
 import { SAMPLE_FAQ, SAMPLE_MAIL, SAMPLE_NEWS } from './editorial';
 import { SAMPLE_STUDENTS } from './logins';
-import type { BackOffice } from '../institution/back-office-client';
 
 const ENROLLED_STUDENT = 'mara';
 const DAYS_TO_GRADE = 7;

@@ -1,5 +1,6 @@
-import type { BookletFormat, Place } from '@fernleaf/contract';
 import type { ComponentType, Ref } from 'react';
+
+import type { BookletFormat, Place } from '@fernleaf/contract';
 
 export interface ContentsEntry {
   title: string;

@@ -26,8 +26,8 @@ export interface Files {
   sha256(path: string): Promise<string>;
   /** Measures a picked file and reads its first bytes. */
   inspect(uri: string, length: number): Promise<{ sizeBytes: number; start: Uint8Array }>;
-  /** Copies a picked file out of the cache that the system may purge. */
-  copyIn(uri: string, path: string): Promise<void>;
+  /** Moves the picker's copy of a file out of the cache that the system may purge. */
+  moveIn(uri: string, path: string): Promise<void>;
   /** Removes a file or a whole folder, if it is there. */
   remove(path: string): Promise<void>;
   /** A failure may leave a part behind, from which the next try goes on if the platform can. */

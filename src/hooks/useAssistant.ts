@@ -4,10 +4,11 @@ import { AccessibilityInfo } from 'react-native';
 import { uniqueById } from '@/lib/collections';
 import { type Failure, failureOf, isRefusal } from '@/services/api-error';
 import { askAssistant, historyOf } from '@/services/assistant.service';
-import { type AssistantHistory, messagesOfTurn, type Question } from '@fernleaf/contract';
+import { modulesOf } from '@/services/courses.service';
+import { type AssistantHistory, messagesOfTurn } from '@fernleaf/contract';
 
 import { useBusy } from './useBusy';
-import { useDraft } from './useDraft';
+import { useTextDraft } from './useDraft';
 import { type PagedReading, usePagedResource } from './usePagedResource';
 import { useStudentScope } from './useStudentScope';
 
@@ -22,20 +23,14 @@ export interface Assistant {
 }
 
 export function useAssistant(courseId: string): Assistant {
-  const { api, cache, device, timing } = useStudentScope();
+  const { api, cache, drafts, timing } = useStudentScope();
   const resource = historyOf(courseId);
   const history = usePagedResource(resource, 'oldest-first');
-  const [text, setText] = useDraft(`question/${courseId}`);
+  const [question, setText] = useTextDraft(drafts.questions, courseId);
   const [isAsking, whileAsking] = useBusy();
-  const [failed, setFailed] = useState<{
-    question: Required<Question>;
-    problem: Failure | 'limit';
-  } | null>(null);
+  const [failed, setFailed] = useState<{ id: string; problem: Failure | 'limit' } | null>(null);
 
   async function ask(): Promise<void> {
-    // Sent again under its first id, a question is not counted twice.
-    const question =
-      failed?.question.text === text ? failed.question : { id: device.system.randomId(), text };
     setFailed(null);
     try {
       const { remainingToday, ...answer } = await askAssistant(
@@ -52,12 +47,15 @@ export function useAssistant(courseId: string): Assistant {
         items: uniqueById([...before.items, ...turn]),
       });
       setText('');
+      // A source may be a booklet that was published since the course was opened.
+      void cache.refresh(modulesOf(courseId));
       AccessibilityInfo.announceForAccessibility(answer.answer);
     } catch (error) {
-      setFailed({ question, problem: isRefusal(error, 429) ? 'limit' : failureOf(error) });
+      setFailed({ id: question.id, problem: isRefusal(error, 429) ? 'limit' : failureOf(error) });
     }
   }
 
-  const problem = failed?.problem ?? (history.data?.remainingToday === 0 ? 'limit' : null);
-  return { history, text, setText, isAsking, problem, ask: () => whileAsking(ask) };
+  const atLimit = history.data?.remainingToday === 0 ? 'limit' : null;
+  const problem = failed?.id === question.id ? failed.problem : atLimit;
+  return { history, text: question.text, setText, isAsking, problem, ask: () => whileAsking(ask) };
 }

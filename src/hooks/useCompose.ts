@@ -23,7 +23,9 @@ export interface Compose {
   draft: MailDraft;
   /** Null until the student has tried to send. */
   problems: DraftProblems | null;
-  isSending: boolean;
+  isBusy: boolean;
+  /** Keeps Send from going off while, say, the attachment is still being copied. */
+  whileBusy(task: () => Promise<unknown>): Promise<void>;
   /** Set while an earlier draft stands where a link wanted to fill in a new one. */
   replaceWithPreset: (() => void) | null;
   change(change: Partial<MailDraft>): void;
@@ -32,23 +34,25 @@ export interface Compose {
 
 export function useCompose({ to, courseId, question }: ComposeParams): Compose {
   const { t } = useTranslation();
-  const { device, mailDrafts, outbox } = useStudentScope();
+  const { device, drafts, outbox } = useStudentScope();
   const storing = useStoring();
-  const [isSending, whileSending] = useBusy();
+  const [isBusy, whileBusy] = useBusy();
 
+  const [presetId] = useState(device.system.randomId);
   const preset: MailDraft = {
     ...EMPTY_DRAFT,
+    id: presetId,
     ...(to && COUNTERPARTS.includes(to) && { counterpart: to }),
     ...(courseId && { courseId }),
     ...(question && { subject: t('assistant.tutorSubject'), body: question }),
   };
-  const [draft, setDraft] = useState(() => mailDrafts.get(DRAFT_KEY) ?? preset);
+  const [draft, setDraft] = useState(() => drafts.mail.get(DRAFT_KEY) ?? preset);
   const [isPresetWaiting, setPresetWaiting] = useState(() => to !== undefined && draft !== preset);
   const [hasTried, setTried] = useState(false);
 
   useEffect(() => {
-    bestEffort(mailDrafts.update(DRAFT_KEY, () => (hasContent(draft) ? draft : undefined)));
-  }, [mailDrafts, draft]);
+    bestEffort(drafts.mail.update(DRAFT_KEY, () => (hasContent(draft) ? draft : undefined)));
+  }, [drafts, draft]);
 
   function replaceWithPreset(): void {
     setDraft(preset);
@@ -58,29 +62,27 @@ export function useCompose({ to, courseId, question }: ComposeParams): Compose {
   async function send(): Promise<void> {
     setTried(true);
     if (Object.values(problemsOf(draft)).some(Boolean)) return;
-    const { counterpart, subject, body, attachment } = draft;
+    const { id, counterpart, subject, body, attachment } = draft;
     const thread = {
-      id: device.system.randomId(),
+      id,
       counterpart,
       courseId: draft.courseId,
       subject: subject.trim(),
     };
-    if (
-      !(await storing(
-        outbox.send({ thread, isThreadOnServer: false, body: body.trim(), attachment })
-      ))
-    )
-      return;
-    bestEffort(mailDrafts.remove(DRAFT_KEY));
+    const letter = { id, thread, isThreadOnServer: false, body: body.trim(), attachment };
+    if (!(await storing(outbox.send(letter)))) return;
+    bestEffort(drafts.mail.remove(DRAFT_KEY));
     router.replace(routes.thread(thread.id));
   }
 
   return {
     draft,
     problems: hasTried ? problemsOf(draft) : null,
-    isSending,
+    isBusy,
+    whileBusy,
     replaceWithPreset: isPresetWaiting ? replaceWithPreset : null,
-    change: change => setDraft(current => ({ ...current, ...change })),
-    send: () => whileSending(send),
+    change: change =>
+      setDraft(current => ({ ...current, ...change, id: device.system.randomId() })),
+    send: () => whileBusy(send),
   };
 }

@@ -15,12 +15,18 @@ export function useAssessments(): Reading<List<Assessment>> {
   return useResource(assessments);
 }
 
+/** On a phone that has no record yet of what was seen, only results this recent count as new. */
+const RECENT_MS = 14 * 86_400_000;
+
 export function useIsUnseen(): (assessment: Assessment) => boolean {
   const [seenResults] = usePreference('seenResults');
-  return useMemo(() => {
-    const seen = new Set(seenResults);
-    return assessment => assessment.status === 'graded' && !seen.has(resultKeyOf(assessment));
-  }, [seenResults]);
+  const seen = useMemo(() => seenResults && new Set(seenResults), [seenResults]);
+  return assessment => {
+    if (assessment.gradedAt === null) return false;
+    return seen
+      ? !seen.has(resultKeyOf(assessment))
+      : Date.now() - Date.parse(assessment.gradedAt) < RECENT_MS;
+  };
 }
 
 /** Results count as seen when the student leaves the screen, so their marks stay while they look. */

@@ -14,7 +14,7 @@ import {
   shownThreads,
   unreadIn,
 } from '@/store/mail-views';
-import type { Envelope } from '@/store/outbox.store';
+import type { Envelope } from '@/store/outgoing-mail';
 import type { MailFolder, MessagePage, ThreadPage } from '@fernleaf/contract';
 
 import { useCourse } from './useCourses';

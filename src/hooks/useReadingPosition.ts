@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import type { Whereabouts } from '@/device/booklet-views';
 import { bestEffort } from '@/lib/async';
 import { type BookletFile, keyOf } from '@/lib/booklets';
-import { positionChange, positions as syncedPositions } from '@/services/study.service';
+import { positionChange, syncedPositions } from '@/services/study.service';
 import type { Place, ReadingPosition } from '@fernleaf/contract';
 
 import { useResource } from './useResource';
@@ -53,7 +53,7 @@ export function useReadingPosition(file: BookletFile): PositionTracking {
   }
 
   const isNewer =
-    synced && synced.deviceId !== deviceId && synced.updatedAt > (own?.updatedAt ?? '');
+    synced && (!own || (synced.deviceId !== deviceId && synced.updatedAt > own.updatedAt));
   const isWorthOffering =
     isNewer && whereabouts && !isDismissed && !isEqual(synced.place, whereabouts.place);
   return {

@@ -12,7 +12,13 @@ export interface Reading<T> {
   data: T | undefined;
   /** Why there is no data. While there is neither, it is loading. */
   failure: Failure | undefined;
-  refresh(): Promise<unknown>;
+  /** Resolves with whether the server answered. */
+  refresh(): Promise<boolean>;
+}
+
+export async function refreshAll(...readings: Reading<unknown>[]): Promise<boolean> {
+  const answered = await Promise.all(readings.map(({ refresh }) => refresh()));
+  return !answered.includes(false);
 }
 
 /** The stored copy alone, for parts of a screen that need not ask the server themselves. */

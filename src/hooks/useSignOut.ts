@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
-import { isNoteChange, positions } from '@/services/study.service';
+import { isNoteChange, syncedPositions } from '@/services/study.service';
 
 import { useRecords } from './useRecords';
 import { useRuntime } from './useRuntime';
@@ -18,18 +17,18 @@ export interface SignOut {
 export function useSignOut(): SignOut {
   const { t } = useTranslation();
   const { session } = useRuntime();
-  const { downloads, mailDrafts, outbox, pending, textDrafts } = useStudentScope();
+  const { downloads, drafts, outbox, pending } = useStudentScope();
   const toast = useToast();
   const changes = useRecords(pending.records);
   const unsent = useRecords(outbox.records).filter(({ sendState }) => sendState !== 'sent');
-  const draftKeys = [...useStore(textDrafts.store).keys()];
-  const draftsOf = (kind: string): number =>
-    draftKeys.filter(key => key.startsWith(`${kind}/`)).length;
 
   const counts = [
-    ['unsentMail', unsent.length + useRecords(mailDrafts).length + draftsOf('reply')],
-    ['unsyncedNotes', changes.filter(isNoteChange).length + draftsOf('note')],
-    ['unsyncedPositions', changes.filter(({ path }) => path === positions.path).length],
+    [
+      'unsentMail',
+      unsent.length + useRecords(drafts.mail).length + useRecords(drafts.replies).length,
+    ],
+    ['unsyncedNotes', changes.filter(isNoteChange).length + useRecords(drafts.notes).length],
+    ['unsyncedPositions', changes.filter(({ path }) => path === syncedPositions.path).length],
   ] as const;
 
   return {

@@ -1,9 +1,13 @@
 import { onAbort } from './async';
 
-/** Background work that never runs twice at once, and comes back by itself after a failure. */
+const MAX_BACKOFF_FACTOR = 12;
+
+/** Background work that never runs twice at once, and after a failure comes back by itself. */
 export interface Chore {
   /** Runs it now, or as soon as the current run or the pause after a failure has ended. */
   nudge(): void;
+  /** As `nudge`, but cuts a pause short. */
+  hurry(): void;
 }
 
 export function createChore(
@@ -11,25 +15,43 @@ export function createChore(
   retryDelay: number,
   signal: AbortSignal
 ): Chore {
-  let busy = false;
-  let wanted = false;
+  let state: 'idle' | 'running' | 'pausing' = 'idle';
+  let isWanted = false;
+  let failures = 0;
   let pause: ReturnType<typeof setTimeout> | undefined;
   onAbort(signal, () => clearTimeout(pause));
 
   function run(): void {
-    busy = wanted && !signal.aborted;
-    if (!busy) return;
-    wanted = false;
-    work().then(run, () => {
-      wanted = true;
-      if (!signal.aborted) pause = setTimeout(run, retryDelay);
-    });
+    clearTimeout(pause);
+    if (signal.aborted) return;
+    state = 'running';
+    isWanted = false;
+    work().then(afterSuccess, afterFailure);
   }
 
-  return {
-    nudge() {
-      wanted = true;
-      if (!busy) run();
-    },
-  };
+  function afterSuccess(): void {
+    state = 'idle';
+    failures = 0;
+    if (isWanted) run();
+  }
+
+  function afterFailure(): void {
+    if (signal.aborted) return;
+    state = 'pausing';
+    pause = setTimeout(run, retryDelay * Math.min(2 ** failures, MAX_BACKOFF_FACTOR));
+    failures += 1;
+  }
+
+  function nudge(): void {
+    if (state === 'idle') run();
+    else isWanted = true;
+  }
+
+  function hurry(): void {
+    failures = 0;
+    if (state === 'pausing') run();
+    else nudge();
+  }
+
+  return { nudge, hurry };
 }

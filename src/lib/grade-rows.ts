@@ -2,7 +2,7 @@ import { type Assessment, averageGrade, type Course, progressPercent } from '@fe
 
 import { groupedBy } from './collections';
 
-export interface CourseSummary {
+export interface GradeSummary {
   average: number | null;
   graded: number;
   total: number;
@@ -10,10 +10,10 @@ export interface CourseSummary {
 }
 
 export type GradeRow =
-  | { kind: 'course'; id: string; title: string; summary: CourseSummary }
+  | { kind: 'course'; id: string; title: string; summary: GradeSummary }
   | { kind: 'assessment'; id: string; assessment: Assessment };
 
-export function summaryOf(assessments: Assessment[]): CourseSummary {
+export function summaryOf(assessments: Assessment[]): GradeSummary {
   const graded = assessments.filter(({ status }) => status === 'graded').length;
   const total = assessments.length;
   return {

@@ -3,6 +3,9 @@ import type { ErrorReply } from '@fernleaf/contract';
 
 export class NoConnection extends Error {}
 
+/** This one call broke off, though the server can be reached. */
+export class Dropped extends Error {}
+
 /** The server, or a proxy in front of it, answered with an error. Only ours sends a `code`. */
 export class Refused extends Error {
   readonly status: number;

@@ -5,6 +5,10 @@ import type { Resource } from './resource';
 
 export const authConfig: Resource<AuthConfig> = { path: '/auth/config' };
 
+export async function fetchAuthConfig(http: Api): Promise<AuthConfig> {
+  return (await http<AuthConfig>({ method: 'GET', path: authConfig.path })).data;
+}
+
 export async function redeemGrant(http: Api, grant: SignInGrant): Promise<Tokens> {
   return (await http<Tokens>({ method: 'POST', path: '/auth/token', body: grant })).data;
 }

@@ -17,6 +17,7 @@ export interface StoredCopy {
 
 export interface CacheStorage {
   load(): Promise<[path: string, copy: StoredCopy][]>;
+  has(path: string): boolean;
   save(path: string, copy: StoredCopy): Promise<void>;
   remove(path: string): Promise<void>;
   /** Gives up the least needed half of its space. False if it had none left to give. */
@@ -61,14 +62,24 @@ export function createCacheStorage(shelf: Shelf): CacheStorage {
     if (weights.has(path)) await shelf.write(path, text);
   }
 
+  async function load(): Promise<[string, StoredCopy][]> {
+    return (await shelf.readAll()).map(([path, text]) => {
+      const copy: StoredCopy = JSON.parse(text);
+      weights.set(path, weightOf(copy, text));
+      return [path, copy];
+    });
+  }
+
+  /** A damaged cache can be fetched again, and must not keep the student from their outbox. */
+  async function startAfresh(): Promise<[]> {
+    weights.clear();
+    await shelf.clear();
+    return [];
+  }
+
   return {
-    async load() {
-      return (await shelf.readAll()).map(([path, text]) => {
-        const copy: StoredCopy = JSON.parse(text);
-        weights.set(path, weightOf(copy, text));
-        return [path, copy];
-      });
-    },
+    load: () => load().catch(startAfresh),
+    has: path => weights.has(path),
     save: (path, copy) => inTurn(() => save(path, copy)),
     remove: path => inTurn(() => remove(path)),
     giveWay: () =>

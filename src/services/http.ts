@@ -4,7 +4,7 @@ import type { Timing } from '@/constants/timing';
 import type { Files, Upload } from '@/device/files';
 import { Stalled, withDeadline } from '@/lib/async';
 
-import { NoConnection, Refused } from './api-error';
+import { Dropped, NoConnection, Refused } from './api-error';
 
 export interface Call {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH';
@@ -23,20 +23,31 @@ export interface Reply<T> {
   etag?: string;
 }
 
-/** Rejects with `NoConnection`, `Stalled` or `Refused`. */
+/** Rejects with `NoConnection`, `Dropped`, `Stalled` or `Refused`. */
 export type Api = <T>(call: Call) => Promise<Reply<T>>;
 
 interface Options {
   baseUrl: string;
   files: Files;
   timing: Timing;
-  onReachable(reachable: boolean): void;
+  onAnswer(): void;
+  /** One failed call proves little, so this finds out whether the server can be reached at all. */
+  checkConnection(): Promise<boolean>;
 }
 
-export function createHttp({ baseUrl, files, timing, onReachable }: Options): Api {
-  // On Android, requests would otherwise carry the web campus's cookies.
-  const axios = createAxios({ withCredentials: false, validateStatus: null });
+// On Android, requests would otherwise carry the web campus's cookies.
+const axios = createAxios({ withCredentials: false, validateStatus: null });
 
+export function isServerUp(baseUrl: string, timeout: number): Promise<boolean> {
+  return withDeadline(timeout, undefined, signal =>
+    axios.get(`${baseUrl}/health`, { signal })
+  ).then(
+    ({ status }) => status === 200,
+    () => false
+  );
+}
+
+export function createHttp({ baseUrl, files, timing, onAnswer, checkConnection }: Options): Api {
   async function transmit<T>(
     call: Call,
     signal: AbortSignal,
@@ -64,12 +75,14 @@ export function createHttp({ baseUrl, files, timing, onReachable }: Options): Ap
     // Our own timer, because Android reports its timeouts as a lost connection.
     const reply = await withDeadline(timeout, call.signal, (signal, extend) =>
       transmit<T>(call, signal, extend)
-    ).catch(error => {
-      if (error instanceof Stalled || call.signal?.aborted) throw error;
-      onReachable(false);
-      throw new NoConnection();
+    ).catch(async error => {
+      if (call.signal?.aborted) throw error;
+      const isReachable = checkConnection();
+      if (error instanceof Stalled) throw error;
+      throw (await isReachable) ? new Dropped() : new NoConnection();
     });
-    onReachable(true);
+    if (reply.status < 500) onAnswer();
+    else void checkConnection();
     if (reply.status >= 400) throw new Refused(reply.status, reply.data ?? null);
     return reply;
   };

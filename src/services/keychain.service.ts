@@ -34,8 +34,8 @@ export function createKeychain(secure: SecureStorage): Keychain {
       inTurn(async () => {
         const signIn = await read();
         if (!signIn) return;
-        await secure.write(ENDED, JSON.stringify([...(await listEnded()), signIn.refreshToken]));
         await secure.remove(SIGN_IN);
+        await secure.write(ENDED, JSON.stringify([...(await listEnded()), signIn.refreshToken]));
       }),
     forgetEnded: refreshToken =>
       inTurn(async () => {

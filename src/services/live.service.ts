@@ -58,10 +58,10 @@ export function createLive(apiUrl: string, credentials: Credentials, timing: Tim
 
   function receive(message: ServerMessage): void {
     connected = true;
-    failures = 0;
     after(timing.heartbeatInterval, () => ask({ type: 'ping' }));
-    if (message.type !== 'pong')
-      events.emit(message.type === 'ready' ? { type: 'resync' } : message);
+    // Only a connection that has lasted a heartbeat ends the backoff.
+    if (message.type === 'pong') failures = 0;
+    else events.emit(message.type === 'ready' ? { type: 'resync' } : message);
   }
 
   function start(): void {

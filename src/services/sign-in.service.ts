@@ -2,7 +2,7 @@ import type { SignInSheet } from '@/device/sign-in-sheet';
 import type { AuthConfig, Student } from '@fernleaf/contract';
 
 import { failureOf, isRefusal } from './api-error';
-import { authConfig, redeemGrant } from './auth.service';
+import { fetchAuthConfig, redeemGrant } from './auth.service';
 import { withToken } from './credentials.service';
 import type { Api } from './http';
 import type { SignIn } from './keychain.service';
@@ -40,7 +40,7 @@ export async function signInAtInstitution(
   sheet: SignInSheet
 ): Promise<SignedIn | SignInProblem> {
   try {
-    const { data: config } = await http<AuthConfig>({ method: 'GET', path: authConfig.path });
+    const config = await fetchAuthConfig(http);
     const result = await sheet.open(config).catch(() => null);
     if (!result) return { problem: 'no-browser' };
     if (result.outcome === 'closed') return { problem: 'closed' };

@@ -3,7 +3,7 @@ import type { List, Note, NoteEdit, NoteRemoval, ReadingPosition } from '@fernle
 import type { Change } from './change';
 import { path, type Resource } from './resource';
 
-export const positions: Resource<List<ReadingPosition>> = { path: '/positions' };
+export const syncedPositions: Resource<List<ReadingPosition>> = { path: '/positions' };
 
 export function notesOf(courseId: string): Resource<List<Note>> {
   return { path: path`/courses/${courseId}/notes` };
@@ -11,7 +11,7 @@ export function notesOf(courseId: string): Resource<List<Note>> {
 
 export function positionChange(position: ReadingPosition): Change<ReadingPosition> {
   const key = `position/${position.place.format}/${position.bookletId}`;
-  return { key, method: 'PUT', path: positions.path, body: position, affects: [] };
+  return { key, method: 'PUT', path: syncedPositions.path, body: position, affects: [] };
 }
 
 export interface NoteChange extends Change<NoteEdit | NoteRemoval> {

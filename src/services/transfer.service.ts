@@ -58,12 +58,12 @@ export async function downloadChecked(files: Files, download: CheckedDownload): 
   }
 }
 
+/** A file that will not go now is left for the next time. */
 export async function removeAllBut(
   files: Files,
   folder: string,
   keptPaths: string[]
 ): Promise<void> {
-  for (const name of await files.list(folder)) {
-    if (!keptPaths.includes(`${folder}/${name}`)) await files.remove(`${folder}/${name}`);
-  }
+  const paths = (await files.list(folder)).map(name => `${folder}/${name}`);
+  await Promise.allSettled(paths.filter(path => !keptPaths.includes(path)).map(files.remove));
 }

@@ -30,8 +30,9 @@ export interface Attachments {
     message: Pick<MailMessage, 'threadId' | 'id'>,
     attachment: LocalAttachment | FileRef
   ): Promise<void>;
-  /** Removes every file but those of the given mail. */
+  /** Removes the outgoing files but for those of the given mail. */
   keepOnly(mail: { attachment: LocalAttachment | null }[]): Promise<void>;
+  erase(): Promise<void>;
 }
 
 export function createAttachments({
@@ -42,18 +43,19 @@ export function createAttachments({
   timing,
 }: StudentCore): Attachments {
   const { files, system } = device;
-  const mailFolder = `${folder}/mail`;
+  const outgoing = `${folder}/outgoing`;
+  const received = `${folder}/received`;
 
   // Other apps go by the extension, which the name that a file came with may lack.
-  function pathFor(name: string, contentType: string): string {
-    return `${mailFolder}/${name}.${contentType.split('/')[1]}`;
+  function pathFor(where: string, name: string, contentType: string): string {
+    return `${where}/${name}.${contentType.split('/')[1]}`;
   }
 
   async function fetchReceived(
     message: Pick<MailMessage, 'threadId' | 'id'>,
     file: FileRef
   ): Promise<string> {
-    const path = pathFor(file.sha256.slice(0, 16), file.contentType);
+    const path = pathFor(received, file.sha256.slice(0, 16), file.contentType);
     if ((await files.sizeOf(path)) === file.sizeBytes) return path;
     const url = await fetchAttachmentUrl(api, message);
     await downloadChecked(files, {
@@ -73,8 +75,8 @@ export function createAttachments({
       const contentType = attachmentTypeOf(start);
       if (!contentType) return { problem: 'wrong-type', sizeBytes };
 
-      const path = pathFor(system.randomId(), contentType);
-      await files.copyIn(uri, path);
+      const path = pathFor(outgoing, system.randomId(), contentType);
+      await files.moveIn(uri, path);
       return { path, fileName: name, contentType, sizeBytes };
     },
 
@@ -84,10 +86,12 @@ export function createAttachments({
       await files.openElsewhere(path, attachment.contentType);
     },
 
+    erase: () => files.remove(outgoing).then(() => files.remove(received)),
+
     keepOnly: mail =>
       removeAllBut(
         files,
-        mailFolder,
+        outgoing,
         mail.flatMap(({ attachment }) => attachment?.path ?? [])
       ),
   };

@@ -72,7 +72,8 @@ export async function openCache(api: Api, storage: CacheStorage): Promise<Cache>
     if (current(resource) !== before) return ask(resource);
 
     if (reply.status !== NOT_MODIFIED) await keep(resource, reply.data, reply.etag);
-    else if (before?.failure) show(resource, { ...before, failure: undefined });
+    else if (before?.failure || !storage.has(resource.path))
+      await keep(resource, before?.data, before?.etag);
     store.setState({ updatedAt: Date.now() });
     bestEffort(storage.save(LAST_REPLY, { data: null, savedAt: Date.now() }));
     return true;

@@ -7,8 +7,10 @@ import { bestEffort, onAbort } from '@/lib/async';
 import type { Unsubscribe } from '@/lib/emitter';
 
 export interface ConnectionState {
-  /** False when the phone says so, or when the last call could not reach the server. */
+  /** False when the phone says so, or when the server cannot be reached. */
   online: boolean;
+  /** The phone's own word alone. */
+  connected: boolean;
   wifi: boolean;
   inForeground: boolean;
 }
@@ -16,7 +18,9 @@ export interface ConnectionState {
 export interface Connection {
   store: StoreApi<ConnectionState>;
   watch(signal: AbortSignal): void;
-  report(reachable: boolean): void;
+  noteAnswer(): void;
+  /** Asks whether the server is there, and goes online or offline by the outcome. */
+  check(): Promise<boolean>;
   /** The connection is back, or the app has come to the front. */
   onReturn(listener: () => void): Unsubscribe;
 }
@@ -24,16 +28,19 @@ export interface Connection {
 export function createConnection(
   { network, system }: Device,
   timing: Timing,
-  probe: () => Promise<unknown>
+  probe: () => Promise<boolean>
 ): Connection {
   const store = createStore<ConnectionState>(() => ({
     online: true,
+    connected: true,
     wifi: false,
     inForeground: true,
   }));
+  let checking: Promise<boolean> | null = null;
+  let answers = 0;
 
   function onNetwork({ connected, wifi }: NetworkState): void {
-    store.setState({ online: connected, wifi });
+    store.setState({ online: connected, connected, wifi });
   }
 
   function onForegroundChange(inForeground: boolean): void {
@@ -41,9 +48,24 @@ export function createConnection(
     if (inForeground) bestEffort(network.read().then(onNetwork));
   }
 
+  function setOnline(online: boolean): void {
+    if (online !== store.getState().online) store.setState({ online });
+  }
+
+  function check(): Promise<boolean> {
+    const answersBefore = answers;
+    checking ??= probe().then(isUp => {
+      checking = null;
+      // Another call may have got through while this one was failing.
+      setOnline(isUp || answers > answersBefore);
+      return isUp;
+    });
+    return checking;
+  }
+
   function probeIfOffline(): void {
     const { online, inForeground } = store.getState();
-    if (!online && inForeground) bestEffort(probe());
+    if (!online && inForeground) void check();
   }
 
   return {
@@ -55,8 +77,10 @@ export function createConnection(
       const timer = setInterval(probeIfOffline, timing.pollInterval);
       onAbort(signal, () => clearInterval(timer));
     },
-    report(online) {
-      if (online !== store.getState().online) store.setState({ online });
+    check,
+    noteAnswer() {
+      answers += 1;
+      setOnline(true);
     },
     onReturn: listener =>
       store.subscribe((now, before) => {

@@ -25,6 +25,7 @@ export interface Downloads extends Pick<Library, 'installed' | 'requests'> {
   startInBulk(files: BookletFile[]): Promise<void>;
   cancel(key: string): Promise<void>;
   remove(key: string): Promise<void>;
+  retryInterrupted(): void;
 }
 
 function problemOf(error: unknown): DownloadProblem {
@@ -46,6 +47,7 @@ export async function openDownloads(
   const percents = createStore<ReadonlyMap<string, number>>(() => new Map());
   const problems = createStore<ReadonlyMap<string, DownloadProblem>>(() => new Map());
   const running = new Map<string, AbortController>();
+  const isUnderWay = (key: string): boolean => running.get(key)?.signal.aborted === false;
 
   function bytesStillToCome(): number {
     return sumOf(
@@ -62,6 +64,9 @@ export async function openDownloads(
     const reservedBytes = bytesStillToCome();
     setEntry(percents, key, 0);
     const { url, ...current } = await fetchDownload(api, wanted);
+
+    // A part of the version that was asked for is of no use to a newer one.
+    if (current.sha256 !== wanted.sha256) await device.files.remove(wanted.path);
 
     // A new version may have changed only the booklet's other formats.
     const old = installed.get(key);
@@ -80,6 +85,7 @@ export async function openDownloads(
 
   function fail(request: DownloadRequest, problem: DownloadProblem): void {
     setEntry(problems, keyOf(request), problem);
+    if (problem === 'connection') void connection.check();
     if (problem === 'corrupt') {
       bestEffort(requests.update(keyOf(request), stored => stored && { ...stored, corrupt: true }));
     }
@@ -115,7 +121,7 @@ export async function openDownloads(
     }
   }
 
-  function retryAfterLostConnection(): void {
+  function retryInterrupted(): void {
     for (const [key, problem] of problems.getState()) {
       if (problem === 'connection') setEntry(problems, key);
     }
@@ -124,7 +130,7 @@ export async function openDownloads(
 
   async function enqueue(files: BookletFile[], bulk: boolean): Promise<void> {
     try {
-      for (const file of files.filter(file => !running.has(keyOf(file)))) {
+      for (const file of files.filter(file => !isUnderWay(keyOf(file)))) {
         await library.request(file, bulk);
         setEntry(problems, keyOf(file));
       }
@@ -142,7 +148,7 @@ export async function openDownloads(
   for (const request of requests.all())
     if (request.corrupt) setEntry(problems, keyOf(request), 'corrupt');
   onAbort(core.signal, () => running.forEach(controller => controller.abort()));
-  onAbort(core.signal, connection.onReturn(retryAfterLostConnection));
+  onAbort(core.signal, connection.onReturn(retryInterrupted));
   onAbort(core.signal, connection.store.subscribe(advance));
   onAbort(core.signal, preferences.store.subscribe(advance));
   advance();
@@ -155,6 +161,7 @@ export async function openDownloads(
     start: file => enqueue([file], false),
     startInBulk: files => enqueue(files, true),
     cancel,
+    retryInterrupted,
     remove: key => cancel(key).then(() => library.uninstall(key)),
   };
 }

@@ -9,6 +9,8 @@ import {
 import type { LocalAttachment } from './attachments.store';
 
 export interface MailDraft {
+  /** Of both the thread and its first message. It changes with every edit. */
+  id: string;
   counterpart: Counterpart;
   courseId: string | null;
   subject: string;
@@ -16,7 +18,7 @@ export interface MailDraft {
   attachment: LocalAttachment | null;
 }
 
-export const EMPTY_DRAFT: MailDraft = {
+export const EMPTY_DRAFT: Omit<MailDraft, 'id'> = {
   counterpart: 'study_support',
   courseId: null,
   subject: '',

@@ -4,7 +4,7 @@ import { readReceipt } from '@/services/mail.service';
 import type { FileRef, MailFolder, MailMessage, MailThread } from '@fernleaf/contract';
 
 import type { LocalAttachment } from './attachments.store';
-import type { Envelope, OutgoingMail, SendProblem } from './outbox.store';
+import type { Envelope, OutgoingMail, SendProblem } from './outgoing-mail';
 
 // Screens show the server's mail together with what still waits on the phone.
 

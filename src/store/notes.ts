@@ -24,7 +24,8 @@ function lineageOf({ pending }: StudentScope, note: Note): string[] {
     .filter(isNoteChange)
     .find(({ noteId }) => noteId === note.id);
   const [synced, ...later] = [...(waiting?.body.basedOn ?? []), note.revision];
-  return [synced, ...later.slice(1 - MAX_NOTE_REVISIONS)];
+  const roomForLater = MAX_NOTE_REVISIONS - 1;
+  return [synced, ...later.slice(-roomForLater)];
 }
 
 /** Null text makes a bookmark. */
@@ -44,6 +45,7 @@ export function saveNote(
   return scope.pending.add(noteEdit(note, 'id' in target ? lineageOf(scope, target) : []));
 }
 
-export function removeNote(scope: StudentScope, note: Note): Promise<void> {
-  return scope.pending.add(noteRemoval(note, lineageOf(scope, note)));
+export async function removeNote(scope: StudentScope, note: Note): Promise<void> {
+  await scope.pending.add(noteRemoval(note, lineageOf(scope, note)));
+  await scope.drafts.notes.remove(note.id);
 }

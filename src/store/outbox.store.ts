@@ -1,6 +1,4 @@
-import { onAbort, Stalled } from '@/lib/async';
-import { createChore } from '@/lib/chore';
-import { Refused } from '@/services/api-error';
+import { bestEffort, onAbort } from '@/lib/async';
 import {
   folders,
   messagesOf,
@@ -8,33 +6,14 @@ import {
   postThread,
   uploadAttachment,
 } from '@/services/mail.service';
-import type { FileRefInput, MailMessage, NewThread } from '@fernleaf/contract';
+import type { FileRefInput } from '@fernleaf/contract';
 
-import type { LocalAttachment } from './attachments.store';
 import { reloadAll } from './cache.store';
+import { type Letter, nextInLine, type OutgoingMail, problemOf } from './outgoing-mail';
 import { openRecords, type Records } from './records.store';
 import type { StudentCore } from './student-core';
 
 const MAX_ATTEMPTS = 3;
-
-export type Envelope = Omit<NewThread, 'message'>;
-export type SendProblem = 'timeout' | 'server' | 'attachment' | 'refused';
-
-export interface Letter {
-  thread: Envelope;
-  /** False while the thread is itself queued. Then whichever message arrives first begins it. */
-  isThreadOnServer: boolean;
-  body: string;
-  attachment: LocalAttachment | null;
-}
-
-export interface OutgoingMail extends Letter {
-  id: string;
-  writtenAt: string;
-  sendState: MailMessage['sendState'];
-  attempts: number;
-  problem?: SendProblem;
-}
 
 export interface Outbox {
   records: Records<OutgoingMail>;
@@ -44,37 +23,30 @@ export interface Outbox {
   discard(id: string): Promise<void>;
 }
 
-/** Null for what does not count as an attempt: no connection, a 401 or a 429. */
-function problemOf(error: unknown): SendProblem | null {
-  if (error instanceof Stalled) return 'timeout';
-  if (!(error instanceof Refused) || [401, 429].includes(error.status)) return null;
-  if ([413, 415].includes(error.status)) return 'attachment';
-  return error.status >= 500 ? 'server' : 'refused';
-}
-
-/** The oldest queued message, but for those behind a failed one in their own thread. */
-function nextInLine(queue: OutgoingMail[]): OutgoingMail | undefined {
-  const heldThreads = new Set<string>();
-  return queue.find(({ thread, sendState }) => {
-    if (sendState === 'failed') heldThreads.add(thread.id);
-    return sendState === 'queued' && !heldThreads.has(thread.id);
-  });
-}
-
 export async function openOutbox({
   api,
   cache,
+  chore,
   connection,
   device,
   shelves,
   signal,
-  timing,
 }: StudentCore): Promise<Outbox> {
   const records = await openRecords<OutgoingMail>(shelves.personal.within('outbox'));
   const uploads = new Map<string, FileRefInput>();
 
+  /** A server that has gone silent is still tried, since its timeouts are attempts. */
+  function hasSignal(): boolean {
+    const { connected, online } = connection.store.getState();
+    return connected || online;
+  }
+
   function amend(id: string, change: Partial<OutgoingMail>): Promise<void> {
     return records.update(id, mail => mail && { ...mail, ...change });
+  }
+
+  function markSent(id: string): Promise<void> {
+    return amend(id, { sendState: 'sent' }).then(tidying.nudge);
   }
 
   async function post({
@@ -95,10 +67,9 @@ export async function openOutbox({
   async function attempt(mail: OutgoingMail): Promise<void> {
     try {
       await post(mail);
-      await amend(mail.id, { sendState: 'sent' });
-      tidying.nudge();
+      await markSent(mail.id);
     } catch (error) {
-      const problem = problemOf(error);
+      const problem = hasSignal() && problemOf(error);
       if (!problem) throw error;
       const attempts = mail.attempts + 1;
       await amend(mail.id, {
@@ -111,7 +82,7 @@ export async function openOutbox({
   }
 
   async function sendAll(): Promise<void> {
-    while (connection.store.getState().online) {
+    while (hasSignal()) {
       const mail = nextInLine(records.all());
       if (!mail) return;
       await attempt(mail);
@@ -133,19 +104,28 @@ export async function openOutbox({
     }
   }
 
-  const sending = createChore(sendAll, timing.retryDelay, signal);
-  const tidying = createChore(handOverToCache, timing.retryDelay, signal);
-  onAbort(signal, connection.onReturn(sending.nudge));
+  /** If only the replies were lost, a message has arrived although it failed. */
+  function noticeArrivals(): void {
+    for (const { id, thread, sendState } of records.all()) {
+      const hasArrived =
+        sendState === 'failed' &&
+        cache.get(messagesOf(thread.id))?.items.some(message => message.id === id);
+      if (hasArrived) bestEffort(markSent(id).then(sending.nudge));
+    }
+  }
+
+  const sending = chore(sendAll);
+  const tidying = chore(handOverToCache);
+  onAbort(signal, cache.store.subscribe(noticeArrivals));
+  onAbort(signal, records.store.subscribe(noticeArrivals));
   sending.nudge();
   tidying.nudge();
 
   return {
     records,
     async send(letter) {
-      const id = device.system.randomId();
-      await records.put(id, {
+      await records.put(letter.id, {
         ...letter,
-        id,
         writtenAt: new Date().toISOString(),
         sendState: 'queued',
         attempts: 0,

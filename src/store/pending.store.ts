@@ -1,6 +1,5 @@
 import { onAbort } from '@/lib/async';
-import { createChore } from '@/lib/chore';
-import { failureOf, Refused } from '@/services/api-error';
+import { failureOf } from '@/services/api-error';
 import type { Change } from '@/services/change';
 
 import { reloadAll } from './cache.store';
@@ -13,12 +12,10 @@ export interface Pending {
   add(change: Change): Promise<void>;
 }
 
-/** Refusals of this one change. It stays for the next round, and holds up no other. */
-const OWN_FAULT = [400, 409, 413];
-
 export async function openPending({
   api,
   cache,
+  chore,
   connection,
   shelves,
   signal,
@@ -28,22 +25,23 @@ export async function openPending({
 
   async function send(change: Change): Promise<void> {
     const { key, method, path, body, affects } = change;
-    try {
-      await api({ method, path, body });
-    } catch (error) {
-      if (error instanceof Refused && OWN_FAULT.includes(error.status)) return;
+    await api({ method, path, body }).catch(error => {
       if (failureOf(error) !== 'gone') throw error;
-    }
+    });
     await reloadAll(cache, affects);
     await records.update(key, waiting => (waiting === change ? undefined : waiting));
   }
 
+  /** A change that fails stays for the next round, and holds up no other. */
   async function sendAll(): Promise<void> {
-    if (!connection.store.getState().online) return;
-    for (const change of records.all()) await send(change);
+    const errors: unknown[] = [];
+    for (const change of records.all()) {
+      if (connection.store.getState().online) await send(change).catch(error => errors.push(error));
+    }
+    if (errors.length > 0) throw errors[0];
   }
 
-  const sending = createChore(sendAll, timing.retryDelay, signal);
+  const sending = chore(sendAll);
   let delay: ReturnType<typeof setTimeout> | undefined;
   onAbort(signal, () => clearTimeout(delay));
   // Also as the app goes to the background, where timers stop.
@@ -55,7 +53,7 @@ export async function openPending({
     async add(change) {
       await records.put(change.key, change);
       clearTimeout(delay);
-      delay = setTimeout(sending.nudge, timing.changeDelay);
+      delay = setTimeout(sending.hurry, timing.changeDelay);
     },
   };
 }

@@ -11,7 +11,8 @@ export interface PreferenceValues {
   darkPage: boolean | null;
   /** The key of the booklet file that was opened last. */
   lastOpened: string | null;
-  seenResults: string[];
+  /** Null until Grades has been visited on this phone. */
+  seenResults: string[] | null;
   pushInvitationDismissed: boolean;
 }
 
@@ -21,7 +22,7 @@ const DEFAULTS: PreferenceValues = {
   textScale: null,
   darkPage: null,
   lastOpened: null,
-  seenResults: [],
+  seenResults: null,
   pushInvitationDismissed: false,
 };
 

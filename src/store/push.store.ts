@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PushPermission } from '@/device/push';
 import { bestEffort, onAbort } from '@/lib/async';
-import { createChore } from '@/lib/chore';
 import { me, registerPushToken, saveSettings } from '@/services/student.service';
 import type { PushToken } from '@fernleaf/contract';
 
@@ -23,16 +22,20 @@ async function followTimeZone({ api, cache, device }: StudentCore): Promise<void
 }
 
 export function startPush(core: StudentCore): Push {
-  const { api, connection, device, language, signal, timing } = core;
+  const { api, chore, connection, device, language, signal } = core;
   const store: Push['store'] = createStore<{ permission: PushPermission | null }>(() => ({
     permission: null,
   }));
   let token: PushToken | null = null;
+  let registered: PushToken | null = null;
 
   async function tellServer(): Promise<void> {
-    if (token) await registerPushToken(api, { ...token, language });
+    const latest = token;
+    if (!latest || latest === registered) return;
+    await registerPushToken(api, { ...latest, language });
+    registered = latest;
   }
-  const registering = createChore(tellServer, timing.retryDelay, signal);
+  const registering = chore(tellServer);
 
   function onToken(latest: PushToken): void {
     if (latest.token === token?.token) return;

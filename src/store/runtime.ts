@@ -1,6 +1,6 @@
 import type { Timing } from '@/constants/timing';
 import type { Device } from '@/device/device';
-import { type Api, createHttp } from '@/services/http';
+import { type Api, createHttp, isServerUp } from '@/services/http';
 import { type AppLanguage, LANGUAGES } from '@fernleaf/contract';
 
 import { type Connection, createConnection } from './connection.store';
@@ -26,13 +26,14 @@ function chooseLanguage(wanted: string[]): AppLanguage {
 export function createRuntime({ device, timing, ...setup }: Setup): Runtime {
   const apiUrl = setup.apiUrl.replace(/\/$/, '');
   const connection = createConnection(device, timing, () =>
-    http({ method: 'GET', path: '/health' })
+    isServerUp(apiUrl, timing.writeTimeout)
   );
   const http = createHttp({
     baseUrl: apiUrl,
     files: device.files,
     timing,
-    onReachable: connection.report,
+    onAnswer: connection.noteAnswer,
+    checkConnection: connection.check,
   });
   return {
     device,

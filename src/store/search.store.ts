@@ -2,10 +2,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { bestEffort, createTurns, onAbort } from '@/lib/async';
 import { keyOf } from '@/lib/booklets';
-import { createChore } from '@/lib/chore';
 import { failureOf } from '@/services/api-error';
 import { fetchText } from '@/services/courses.service';
-import { type IndexedCopy, openSearchIndex } from '@/services/search-index.service';
+import {
+  type IndexedCopy,
+  openSearchIndex,
+  type SearchIndex,
+} from '@/services/search-index.service';
 import { type Place, placeOfPassage } from '@fernleaf/contract';
 
 import type { Downloads } from './downloads.store';
@@ -29,7 +32,7 @@ export interface Search {
 
 /** Keeps the index in step with the installed copies. */
 export function startSearch(
-  { api, connection, device, folder, signal, timing }: StudentCore,
+  { api, chore, connection, device, folder, signal, timing }: StudentCore,
   { installed }: Downloads
 ): Search {
   const name = `search-1-${folder}.db`;
@@ -37,6 +40,19 @@ export function startSearch(
   const database = device.databases.open(name);
   const opening = database.then(openSearchIndex);
   const inTurn = createTurns();
+
+  // The server has text for the newest version only, whose places would not fit an older copy.
+  const withoutText = new Set<string>();
+
+  /** False while the text is still to come. */
+  async function addText(index: SearchIndex, copy: InstalledCopy): Promise<boolean> {
+    const text = await fetchText(api, copy, timing.bookletTextTimeout).catch(failureOf);
+    if (typeof text === 'string') return text === 'gone';
+    if (text.sha256 !== copy.sha256) withoutText.add(copy.sha256);
+    else if (text.status === 'pending') return false;
+    else await index.add(keyOf(copy), copy.sha256, text.items);
+    return true;
+  }
 
   async function catchUp(): Promise<void> {
     const index = await opening;
@@ -47,24 +63,20 @@ export function startSearch(
     store.setState({ indexed: current });
     await index.keepOnly(keys);
 
+    const missing = installed
+      .all()
+      .filter(copy => !keys.includes(keyOf(copy)) && !withoutText.has(copy.sha256));
     let isComplete = true;
-    for (const copy of installed.all().filter(copy => !keys.includes(keyOf(copy)))) {
+    for (const copy of missing) {
       if (!connection.store.getState().online) return;
-      const text = await fetchText(api, copy, timing.bookletTextTimeout).catch(error => {
-        if (failureOf(error) !== 'gone') isComplete = false;
-      });
-      // The server has the text of the newest version only, whose places would not fit this copy.
-      if (text?.sha256 !== copy.sha256) continue;
-      if (text.status === 'pending') isComplete = false;
-      else await index.add(keyOf(copy), copy.sha256, text.items);
+      if (!(await addText(index, copy))) isComplete = false;
       store.setState({ indexed: await index.list() });
     }
     if (!isComplete) throw new Error('Some text is still to come');
   }
 
-  const indexing = createChore(() => inTurn(catchUp), timing.retryDelay, signal);
-  onAbort(signal, installed.store.subscribe(indexing.nudge));
-  onAbort(signal, connection.onReturn(indexing.nudge));
+  const indexing = chore(() => inTurn(catchUp));
+  onAbort(signal, installed.store.subscribe(indexing.hurry));
   onAbort(signal, () => bestEffort(inTurn(async () => (await database).close())));
   indexing.nudge();
 

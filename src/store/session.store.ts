@@ -68,7 +68,9 @@ export function createSession(runtime: Runtime): Session {
     try {
       const deviceId = await identifyDevice();
       const state = await open(await keychain.read(), deviceId, own.signal);
-      if (!own.signal.aborted) store.setState(state, true);
+      if (own.signal.aborted) return;
+      if (state.status === 'expired') expire();
+      else store.setState(state, true);
     } catch {
       if (!own.signal.aborted) store.setState({ status: 'unreadable' }, true);
       own.abort();
@@ -102,6 +104,7 @@ export function createSession(runtime: Runtime): Session {
     start(signal) {
       const farewells = createChore(tellServerOfSignOuts, timing.retryDelay, signal);
       onAbort(signal, store.subscribe(farewells.nudge));
+      onAbort(signal, connection.onReturn(farewells.hurry));
       onAbort(signal, () => stay.abort());
       connection.watch(signal);
       void resume();
@@ -130,8 +133,7 @@ export function createSession(runtime: Runtime): Session {
       // First, so that a renewal under way cannot store the sign-in again.
       stay.abort();
       try {
-        await keychain.end();
-        await eraseStudentScope(state.scope, choice);
+        await keychain.end().finally(() => eraseStudentScope(state.scope, choice));
       } finally {
         leave('signed-out');
       }

@@ -1,4 +1,6 @@
 import type { KeyValueStorage } from '@/device/storage';
+import { onAbort } from '@/lib/async';
+import { type Chore, createChore } from '@/lib/chore';
 import { createCacheStorage } from '@/services/cache-storage.service';
 import type { Api } from '@/services/http';
 import { type Shelf, shelvesOf } from '@/services/storage.service';
@@ -15,6 +17,8 @@ export interface StudentCore extends Runtime {
   folder: string;
   /** Aborts when the student leaves. */
   signal: AbortSignal;
+  /** A chore that also runs whenever the connection or the app comes back. */
+  chore(work: () => Promise<void>): Chore;
 }
 
 /** Refuses writes once the student has left, and asks for room when one fails. */
@@ -55,5 +59,20 @@ export async function openStudentCore(
     folder = system.randomId();
     await shelves.downloads.write('folder', folder);
   }
-  return { ...runtime, api, cache: await openCache(api, cacheStorage), shelves, folder, signal };
+
+  function chore(work: () => Promise<void>): Chore {
+    const created = createChore(work, runtime.timing.retryDelay, signal);
+    onAbort(signal, runtime.connection.onReturn(created.hurry));
+    return created;
+  }
+
+  return {
+    ...runtime,
+    api,
+    chore,
+    cache: await openCache(api, cacheStorage),
+    shelves,
+    folder,
+    signal,
+  };
 }

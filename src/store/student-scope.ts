@@ -4,7 +4,7 @@ import type { ReadingPosition } from '@fernleaf/contract';
 
 import { type Attachments, createAttachments } from './attachments.store';
 import { type Downloads, openDownloads } from './downloads.store';
-import { type MailDraft } from './mail-draft';
+import { type Drafts, openDrafts } from './drafts.store';
 import { openOutbox, type Outbox } from './outbox.store';
 import { openPending, type Pending } from './pending.store';
 import { openPreferences, type Preferences } from './preferences.store';
@@ -28,9 +28,7 @@ export interface StudentScope extends StudentCore {
   push: Push;
   /** Where this device last was in each booklet and format. */
   positions: Records<ReadingPosition>;
-  mailDrafts: Records<MailDraft>;
-  /** Half-typed replies, questions and notes. */
-  textDrafts: Records<string>;
+  drafts: Drafts;
 }
 
 interface Options {
@@ -48,19 +46,19 @@ export async function openStudentScope(
   const core = await openStudentCore(runtime, studentId, credentials.api, signal);
   const { personal } = core.shelves;
   const preferences = await openPreferences(core);
-  const [pending, downloads, outbox, positions, mailDrafts, textDrafts] = await Promise.all([
+  const [pending, downloads, outbox, positions, drafts] = await Promise.all([
     openPending(core),
     openDownloads(core, preferences),
     openOutbox(core),
     openRecords<ReadingPosition>(personal.within('positions')),
-    openRecords<MailDraft>(personal.within('mail-drafts')),
-    openRecords<string>(personal.within('text-drafts')),
+    openDrafts(core),
   ]);
 
   const attachments = createAttachments(core);
-  await attachments.keepOnly([...outbox.records.all(), ...mailDrafts.all()]);
+  await attachments.keepOnly([...outbox.records.all(), ...drafts.mail.all()]);
 
   const live = createLive(runtime.apiUrl, credentials, runtime.timing);
+  live.onEvent(({ type }) => type === 'resync' && downloads.retryInterrupted());
   startSync(core, live);
   const search = startSearch(core, downloads);
   const push = startPush(core);
@@ -76,8 +74,7 @@ export async function openStudentScope(
     attachments,
     push,
     positions,
-    mailDrafts,
-    textDrafts,
+    drafts,
   };
 }
 
@@ -87,7 +84,7 @@ export async function eraseStudentScope(
   { keepDownloads }: { keepDownloads: boolean }
 ): Promise<void> {
   await scope.shelves.personal.clear();
-  await scope.attachments.keepOnly([]);
+  await scope.attachments.erase();
   if (keepDownloads) return;
   await scope.search.erase();
   await scope.device.files.remove(scope.folder);

@@ -1,5 +1,4 @@
 import { onAbort } from '@/lib/async';
-import { createChore } from '@/lib/chore';
 import { authConfig } from '@/services/auth.service';
 import { assessments, courses, modulesOf } from '@/services/courses.service';
 import { faq, news } from '@/services/editorial.service';
@@ -7,10 +6,10 @@ import type { Live } from '@/services/live.service';
 import { folders, messagesOf } from '@/services/mail.service';
 import type { Resource } from '@/services/resource';
 import { me } from '@/services/student.service';
-import { notesOf, positions } from '@/services/study.service';
+import { notesOf, syncedPositions } from '@/services/study.service';
 import { isReadable, type LiveEvent } from '@fernleaf/contract';
 
-import type { Cache } from './cache.store';
+import { type Cache, reloadAll } from './cache.store';
 import type { StudentCore } from './student-core';
 
 const HOME = [me, courses, assessments, folders.inbox, news];
@@ -30,9 +29,11 @@ function changedBy(event: LiveEvent, cache: Cache): Resource<unknown>[] {
 
 /** Fetches what the offline banner promises, one request at a time so that screens come first. */
 async function fetchAhead({ cache, connection }: StudentCore): Promise<void> {
+  let hasMissedAny = false;
   async function fetchEach(resources: Resource<unknown>[]): Promise<void> {
     for (const resource of resources) {
-      if (connection.store.getState().online) await cache.refresh(resource);
+      if (connection.store.getState().online && !(await cache.refresh(resource)))
+        hasMissedAny = true;
     }
   }
 
@@ -40,23 +41,40 @@ async function fetchAhead({ cache, connection }: StudentCore): Promise<void> {
   await fetchEach(
     enrolled.filter(({ status }) => isReadable(status)).map(({ id }) => modulesOf(id))
   );
-  await fetchEach([folders.sent]);
+  await fetchEach([syncedPositions, folders.sent]);
 
   const threads = Object.values(folders).flatMap(folder => cache.get(folder)?.items ?? []);
   for (const { id, lastMessageId } of threads) {
     const isCurrent = cache.get(messagesOf(id))?.thread.lastMessageId === lastMessageId;
     if (!isCurrent) await fetchEach([messagesOf(id)]);
   }
-  await fetchEach([positions, ...enrolled.map(({ id }) => notesOf(id)), authConfig, faq]);
+  await fetchEach([...enrolled.map(({ id }) => notesOf(id)), authConfig, faq]);
+  if (hasMissedAny) throw new Error('Some reads are still to be made');
 }
 
 /** Keeps the cache current: by live events, by polling while there are none, and by catching up. */
 export function startSync(core: StudentCore, live: Live): void {
-  const { cache, connection, device, signal, timing } = core;
-  const ahead = createChore(() => fetchAhead(core), timing.retryDelay, signal);
+  const { cache, chore, connection, device, signal, timing } = core;
+  const ahead = chore(() => fetchAhead(core));
+
+  // No second event will come for a change whose read has failed.
+  const missed = new Map<string, Resource<unknown>>();
+  const retrying = chore(async () => {
+    if (!connection.store.getState().online) return;
+    for (const resource of [...missed.values()]) {
+      await reloadAll(cache, [resource]);
+      missed.delete(resource.path);
+    }
+  });
+
+  async function reload(resource: Resource<unknown>): Promise<void> {
+    if (await cache.reload(resource)) return;
+    missed.set(resource.path, resource);
+    retrying.nudge();
+  }
 
   async function apply(event: LiveEvent): Promise<void> {
-    await Promise.all(changedBy(event, cache).map(cache.reload));
+    await Promise.all(changedBy(event, cache).map(reload));
     if (event.type === 'resync') ahead.nudge();
   }
 

@@ -1,5 +1,7 @@
 import { MB } from '@fernleaf/contract';
 
+import * as downloadHooks from '@/hooks/useDownloads';
+
 import {
   fireEvent,
   goBack,
@@ -92,6 +94,25 @@ describe('one booklet', () => {
     await see('Downloading 60%');
     phone.launch();
     expect(await see('1 booklet downloaded')).toBeVisible();
+  });
+
+  test('progress redraws only its own row and writes nothing to storage', async () => {
+    const ticking = new Promise(resolve => {
+      phone.device.files.download = ({ onProgress }) => new Promise(() => resolve(onProgress));
+    });
+    await tap(chip('PDF', 'Not downloaded'));
+    const onProgress = await ticking;
+    await see('Downloading 0%');
+    const drawn = jest.spyOn(downloadHooks, 'useDownload');
+    const stored = jest.spyOn(phone.device.storage.values, 'set');
+
+    for (const percent of [10, 20, 30]) {
+      onProgress((ALL_FORMATS.pdf.length * percent) / 100);
+      await see(`Downloading ${percent}%`);
+    }
+
+    expect(new Set(drawn.mock.calls.map(([file]) => file.format))).toEqual(new Set(['pdf']));
+    expect(stored.mock.calls.filter(([key]) => !key.includes('/cache/'))).toEqual([]);
   });
 
   test('cancelling leaves no part behind', async () => {

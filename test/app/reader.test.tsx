@@ -122,6 +122,19 @@ describe('in an open PDF', () => {
     expect(phone.outside).toEqual(['Anatomy\n\nThe heart, Page 1\nAsk about valves']);
   });
 
+  test('a half-written note keeps its page, wherever it is finished', async () => {
+    await turnTo(12);
+    await tap('Add a note');
+    await type('Your note', 'Ask about');
+    await tap('Close');
+    await turnTo(80);
+    await tapThrough('Add a note', 'Save');
+    await see('Note saved');
+    await goBack();
+    await tap('Notes');
+    expect(await see('Page 12')).toBeVisible();
+  });
+
   test('a note past its limit is kept for shortening', async () => {
     await tap('Add a note');
     await type('Your note', 'a'.repeat(5_001));

@@ -11,10 +11,11 @@ import type { Place } from '@fernleaf/contract';
 import type { Browser, Page } from 'playwright-core';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
-import { epub, FRONDS, html, PICTURE, prying, ROOTS, xhtml } from './booklets/fixtures';
-import { DARK, LIGHT, openPhone, openWebView, UPRIGHT } from './booklets/web-view';
 import { launchChromium } from '../../dev/chromium';
 import { createBookletParser } from '../../server/src/booklet-parser/booklet-parser';
+
+import { epub, FRONDS, html, PICTURE, prying, ROOTS, xhtml } from './booklets/fixtures';
+import { DARK, LIGHT, openPhone, openWebView, UPRIGHT } from './booklets/web-view';
 
 const parser = createBookletParser();
 let folder: string;

@@ -1,8 +1,9 @@
 import { join } from 'node:path';
 
+import { startPreview } from '../support/preview';
+
 import { emptyTour, fullTour } from './tours';
 import { createVisitor } from './visitor';
-import { startPreview } from '../support/preview';
 
 const LIGHT = { language: 'en', colorScheme: 'light', width: 430, height: 900 };
 const DARK = { language: 'de', colorScheme: 'dark', width: 320, height: 640 };

@@ -1,10 +1,11 @@
 import { beforeAll, expect, test } from 'vitest';
 
-import { createExamples, pathOf } from './examples';
 import { DEV_KEYS } from '../../dev/keys';
 import { hashToken } from '../../server/src/auth/secrets';
 import { createClient } from '../support/client';
 import { sharedCampus } from '../support/shared-campus';
+
+import { createExamples, pathOf } from './examples';
 
 const campus = sharedCampus();
 let examples;

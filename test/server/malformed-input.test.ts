@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { createExamples, pathOf } from './examples';
 import { DEV_KEYS } from '../../dev/keys';
 import { callerOf } from '../../server/src/http/access';
 import { createClient } from '../support/client';
 import { sharedCampus } from '../support/shared-campus';
+
+import { createExamples, pathOf } from './examples';
 
 const campus = sharedCampus();
 

@@ -18,7 +18,9 @@ const newThread = () => ({
   subject: 'Help',
 });
 const send = (app, thread, body) =>
-  app.scope().outbox.send({ thread, isThreadOnServer: false, body, attachment: null });
+  app
+    .scope()
+    .outbox.send({ id: randomUUID(), thread, isThreadOnServer: false, body, attachment: null });
 const queueOf = app => app.scope().outbox.records.all();
 
 async function startApp(timing?) {
@@ -70,9 +72,27 @@ test('three timeouts fail a message', async () => {
 
 test.each(['unreachable', 'rate-limit'])('%s is no attempt', async fault => {
   const [app, thread] = [await startApp(), newThread()];
-  app.phone.connection.fail(POST, fault, 4);
+  const { connection } = app.phone;
+  connection.fail(/./, fault);
   await send(app, thread, 'Patience');
+  await expect
+    .poll(() => connection.requests.filter(line => POST.test(line)).length)
+    .toBeGreaterThan(3);
+  connection.heal();
   await expect.poll(() => delivered(thread)).toEqual(['Patience']);
+});
+
+test('a message that failed only for want of replies stops holding back its thread', async () => {
+  const [app, thread] = [await startApp(), newThread()];
+  app.phone.connection.fail(POST, 'lost-reply', 3);
+  await send(app, thread, 'Arrives');
+  await send(app, thread, 'Follows');
+  const afterReading = () =>
+    app
+      .scope()
+      .cache.reload(messagesOf(thread.id))
+      .then(() => delivered(thread));
+  await expect.poll(afterReading).toEqual(['Arrives', 'Follows']);
 });
 
 test('a failed message holds back its own thread only', async () => {

@@ -42,9 +42,9 @@ export async function newPhone() {
   return Object.assign(phone, {
     kill,
     /** Kills the app first, if it is running. */
-    launch() {
+    launch(options?) {
       kill();
-      running = render(<Root {...phone.setup()} routes={getMockContext('./src/app')} />);
+      running = render(<Root {...phone.setup()} routes={getMockContext('./src/app')} />, options);
     },
     async signIn(student) {
       phone.account = student.authId;

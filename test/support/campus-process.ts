@@ -1,7 +1,8 @@
-import { startCampus } from './campus';
-import { HEART } from './files';
 import { toPdf } from '../../dev/sample/booklet-pdf';
 import { exitWith } from '../../server/src/startup-error';
+
+import { startCampus } from './campus';
+import { HEART } from './files';
 
 // Jest's React Native environment can neither host the server nor write a PDF, so this process does.
 const campus = await startCampus().catch(exitWith);

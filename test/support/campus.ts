@@ -3,14 +3,15 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { createClient } from './client';
-import { createStaff } from './staff';
 import { dropDatabase, ensureDatabase } from '../../dev/database';
 import { startInstitution } from '../../dev/institution/institution';
 import { createDevServer, devEnvironment, readDevSettings } from '../../dev/server';
 import { beginSignIn } from '../../server/src/auth/sign-ins';
 import { openDatabase } from '../../server/src/database/connection';
 import { TIMING } from '../../server/src/timing';
+
+import { createClient } from './client';
+import { createStaff } from './staff';
 
 export const QUICK_TIMING = {
   ...TIMING,

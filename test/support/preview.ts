@@ -1,8 +1,9 @@
-import { startCampus } from './campus';
 import { launchChromium } from '../../dev/chromium';
 import { startMetro } from '../../dev/metro';
 import { requireFreePort } from '../../dev/network';
 import { fillSampleCampusOnce } from '../../dev/sample/campus';
+
+import { startCampus } from './campus';
 
 /** What `npm run dev` starts for a browser, on ports and a database of its own. */
 export async function startPreview() {

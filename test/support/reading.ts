@@ -1,6 +1,7 @@
+import { toEpub, toHtml } from '../../dev/sample/booklet-files';
+
 import { fireEvent, screen, tap, tapThrough } from './app';
 import { HEART, pdfOf } from './files';
-import { toEpub, toHtml } from '../../dev/sample/booklet-files';
 
 export const ALL_FORMATS = {
   pdf: pdfOf('first edition'),

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { pdfOf } from './files';
 import { createBackOffice } from '../../dev/institution/back-office-client';
+
+import { pdfOf } from './files';
 
 /** What staff do in the back office, with a plain default for all that a test does not care about. */
 export function createStaff(serverUrl) {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_GRADE, MAX_STAFF_TEXT_LENGTH, MIN_GRADE } from '../limits';
+
 import { Count, Id, orNull, StorableString, Timestamp, Title } from './common';
 
 export const AssessmentStatus = z.enum(['open', 'submitted', 'graded']);

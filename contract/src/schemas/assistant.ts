@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_QUESTION_LENGTH } from '../limits';
+
 import { Count, Id, pageOf, Timestamp, Uuid, writtenText } from './common';
 import { Place } from './places';
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { BOOKLET_FORMATS } from '../names';
+
 import { Count, Id, Title } from './common';
 import { FileRef, FileRefInput, Sha256, SignedUrl } from './files';
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_STAFF_TEXT_LENGTH } from '../limits';
+
 import { Id, Order, Title, writtenText } from './common';
 
 export const FaqInput = z.object({

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_BODY_LENGTH, MAX_SUBJECT_LENGTH } from '../limits';
 import { COUNTERPARTS } from '../names';
+
 import { Count, Id, orNull, pageOf, Timestamp, Uuid, writtenText } from './common';
 import { FileRef, FileRefInput, SignedUrl } from './files';
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { LANGUAGES } from '../names';
+
 import { StorableString } from './common';
 
 export const AppLanguage = z.enum(LANGUAGES);

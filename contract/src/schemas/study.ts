@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_NOTE_LENGTH, MAX_NOTE_REVISIONS } from '../limits';
+
 import { Count, Id, orNull, StorableString, Timestamp, Title, Uuid, writtenText } from './common';
 import { Place } from './places';
 

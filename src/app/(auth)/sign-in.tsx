@@ -5,18 +5,25 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { SignInCard } from '@/components/auth/SignInCard';
 import { Mark } from '@/components/shell/Mark';
-import { Text } from '@/components/ui';
+import { Column, Text } from '@/components/ui';
+import { useInstitutionName } from '@/hooks/useInstitutionName';
 import { space } from '@/theme';
 
 export default function SignInScreen(): ReactNode {
   const { t } = useTranslation();
+  const institutionName = useInstitutionName();
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
         <Mark size={80} />
-        <Text variant="headline" style={styles.name}>
-          {t('common.appName')}
-        </Text>
+        <Column style={styles.name}>
+          <Text variant="headline" centered>
+            {t('common.appName')}
+          </Text>
+          <Text color="textSoft" centered>
+            {institutionName ?? ' '}
+          </Text>
+        </Column>
         <SignInCard />
       </ScrollView>
     </SafeAreaView>

@@ -10,7 +10,7 @@ import type { ComposeParams } from '@/lib/routes';
 export default function ComposeScreen(): ReactNode {
   const { t } = useTranslation();
   const compose = useCompose(useLocalSearchParams<ComposeParams>());
-  const { replaceWithPreset, isSending, send } = compose;
+  const { replaceWithPreset, isBusy, send } = compose;
   return (
     <>
       <Page>
@@ -23,7 +23,7 @@ export default function ComposeScreen(): ReactNode {
         <ComposeForm {...compose} />
       </Page>
       <Bar>
-        <Button icon="send" label={t('common.send')} busy={isSending} onPress={send} />
+        <Button icon="send" label={t('common.send')} busy={isBusy} onPress={send} />
       </Bar>
     </>
   );

@@ -6,14 +6,14 @@ import { StyleSheet } from 'react-native';
 
 import { Badge, Column, IconButton, ProgressBar, Row, Text } from '@/components/ui';
 import { useFormats } from '@/hooks/useFormats';
-import type { CourseSummary } from '@/lib/grade-rows';
+import type { GradeSummary } from '@/lib/grade-rows';
 import { routes } from '@/lib/routes';
 import { space } from '@/theme';
 
 interface Props {
   id: string;
   title: string;
-  summary: CourseSummary;
+  summary: GradeSummary;
 }
 
 export const CourseHeader = memo(function CourseHeader({ id, title, summary }: Props): ReactNode {

@@ -15,7 +15,7 @@ interface Props {
   /** The assessment to bring into view. */
   openedId: string | undefined;
   empty: ReactElement;
-  refresh(): Promise<unknown>;
+  refresh(): Promise<boolean>;
 }
 
 export function GradeList({ rows, openedId, empty, refresh }: Props): ReactNode {

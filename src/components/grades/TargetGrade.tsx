@@ -14,6 +14,7 @@ import {
 import { useDraft } from '@/hooks/useDraft';
 import { useFormats } from '@/hooks/useFormats';
 import { useAssessments } from '@/hooks/useGrades';
+import { useStudentScope } from '@/hooks/useStudentScope';
 import { latestGraded, summaryOf } from '@/lib/grade-rows';
 import { type Outlook, outlookFor, parseTarget } from '@/lib/target-grade';
 import type { Course } from '@fernleaf/contract';
@@ -50,7 +51,8 @@ export function TargetGrade({ course }: { course: Course }): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
   const reading = useAssessments();
-  const [text, setText] = useDraft(`target/${course.id}`);
+  const { drafts } = useStudentScope();
+  const [{ text }, setDraft] = useDraft(drafts.targetGrades, course.id, { text: '' });
   if (!reading.data)
     return (
       <Page>
@@ -81,7 +83,7 @@ export function TargetGrade({ course }: { course: Course }): ReactNode {
           inputMode="decimal"
           maxLength={5}
           value={text}
-          onChangeText={setText}
+          onChangeText={typed => setDraft({ text: typed })}
           error={text.trim() && target === null ? t('target.invalid') : null}
         />
         {target !== null && <OutlookNotice outlook={outlookFor(target, assessments)} />}

@@ -3,25 +3,23 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Field, IconButton, ListRow, Row, Text } from '@/components/ui';
 import type { PickedFile } from '@/device/pickers';
-import { useBusy } from '@/hooks/useBusy';
+import type { Compose } from '@/hooks/useCompose';
 import { useFormats } from '@/hooks/useFormats';
 import { useStudentScope } from '@/hooks/useStudentScope';
-import type { LocalAttachment } from '@/store/attachments.store';
 import { MAX_ATTACHMENT_BYTES, MB } from '@fernleaf/contract';
 
 const limit = MAX_ATTACHMENT_BYTES / MB;
 
-interface Props {
-  attachment: LocalAttachment | null;
-  onChange(attachment: LocalAttachment | null): void;
-}
-
-export function AttachmentField({ attachment, onChange }: Props): ReactNode {
+export function AttachmentField({
+  draft: { attachment },
+  change,
+  isBusy,
+  whileBusy,
+}: Compose): ReactNode {
   const { t } = useTranslation();
   const { attachments, device } = useStudentScope();
   const { size } = useFormats();
   const [error, setError] = useState<string | null>(null);
-  const [isPicking, whilePicking] = useBusy();
 
   async function attach(picked: PickedFile | null): Promise<void> {
     if (!picked) return;
@@ -31,11 +29,11 @@ export function AttachmentField({ attachment, onChange }: Props): ReactNode {
         t(`compose.problem.${result.problem}`, { size: size(result.sizeBytes), limit })
       );
     setError(null);
-    onChange(result);
+    change({ attachment: result });
   }
 
   function pickWith(pick: () => Promise<PickedFile | null>): Promise<void> {
-    return whilePicking(() =>
+    return whileBusy(() =>
       pick()
         .then(attach)
         .catch(() => setError(t('compose.problem.unreadable')))
@@ -54,7 +52,7 @@ export function AttachmentField({ attachment, onChange }: Props): ReactNode {
               <IconButton
                 icon="close-circle"
                 label={t('compose.removeAttachment')}
-                onPress={() => onChange(null)}
+                onPress={() => change({ attachment: null })}
               />
             }
           />
@@ -67,7 +65,7 @@ export function AttachmentField({ attachment, onChange }: Props): ReactNode {
               tone="primary"
               icon="document"
               label={t('compose.attachFile')}
-              disabled={isPicking}
+              disabled={isBusy}
               onPress={() => pickWith(device.pickers.pickDocument)}
             />
             <Button
@@ -75,7 +73,7 @@ export function AttachmentField({ attachment, onChange }: Props): ReactNode {
               tone="primary"
               icon="image"
               label={t('compose.attachPhoto')}
-              disabled={isPicking}
+              disabled={isBusy}
               onPress={() => pickWith(device.pickers.pickPhoto)}
             />
           </Row>

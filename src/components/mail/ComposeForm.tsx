@@ -13,7 +13,8 @@ import {
 
 import { AttachmentField } from './AttachmentField';
 
-export function ComposeForm({ draft, problems, change }: Compose): ReactNode {
+export function ComposeForm(compose: Compose): ReactNode {
+  const { draft, problems, change } = compose;
   const { t } = useTranslation();
   const courses = new Map(useCourses().data?.items.map(course => [course.id, course]));
 
@@ -59,10 +60,7 @@ export function ComposeForm({ draft, problems, change }: Compose): ReactNode {
         error={errorOf(problems?.body, t('compose.needsBody'), MAX_BODY_LENGTH)}
         onChangeText={body => change({ body })}
       />
-      <AttachmentField
-        attachment={draft.attachment}
-        onChange={attachment => change({ attachment })}
-      />
+      <AttachmentField {...compose} />
     </>
   );
 }

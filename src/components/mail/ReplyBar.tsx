@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { InputBar } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
-import { useDraft } from '@/hooks/useDraft';
+import { useTextDraft } from '@/hooks/useDraft';
 import { useStudentScope } from '@/hooks/useStudentScope';
 import { useStoring } from '@/hooks/useToast';
-import type { Letter } from '@/store/outbox.store';
+import type { Letter } from '@/store/outgoing-mail';
 import { MAX_BODY_LENGTH } from '@fernleaf/contract';
 
 export function ReplyBar({
@@ -14,13 +14,13 @@ export function ReplyBar({
   isThreadOnServer,
 }: Pick<Letter, 'thread' | 'isThreadOnServer'>): ReactNode {
   const { t } = useTranslation();
-  const { outbox } = useStudentScope();
+  const { drafts, outbox } = useStudentScope();
   const storing = useStoring();
-  const [text, setText] = useDraft(`reply/${thread.id}`);
+  const [{ id, text }, setText] = useTextDraft(drafts.replies, thread.id);
   const [isSending, whileSending] = useBusy();
 
   async function send(): Promise<void> {
-    const letter = { thread, isThreadOnServer, body: text.trim(), attachment: null };
+    const letter = { id, thread, isThreadOnServer, body: text.trim(), attachment: null };
     if (await storing(outbox.send(letter))) setText('');
   }
 

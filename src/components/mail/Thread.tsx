@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ChatHeading, Page, PageList, Placeholder } from '@/components/ui';
 import { type Conversation, useConversation, useCounterpart } from '@/hooks/useMail';
-import type { Envelope } from '@/store/outbox.store';
+import type { Envelope } from '@/store/outgoing-mail';
 
 import { Message } from './Message';
 import { ReplyBar } from './ReplyBar';

@@ -6,6 +6,7 @@ import { useBusy } from '@/hooks/useBusy';
 import { useDraft } from '@/hooks/useDraft';
 import { useNotes } from '@/hooks/useNotes';
 import { usePlaceLabel } from '@/hooks/usePlaceLabel';
+import { useStudentScope } from '@/hooks/useStudentScope';
 import { useToast } from '@/hooks/useToast';
 import type { NoteSpot } from '@/store/notes';
 import { findTextProblem, MAX_NOTE_LENGTH, type Note } from '@fernleaf/contract';
@@ -20,12 +21,17 @@ export function NoteSheet({ target: latest, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const labelOf = usePlaceLabel();
   const toast = useToast();
-  // An edit is based on the revision that the student began with, whatever syncs meanwhile.
-  const [target] = useState(latest);
+  const isEdit = 'id' in latest;
+  const [{ target, text }, setDraft] = useDraft(
+    useStudentScope().drafts.notes,
+    isEdit ? latest.id : latest.bookletId,
+    {
+      target: latest,
+      text: (isEdit && latest.text) || '',
+    }
+  );
+  const setText = (typed: string): void => setDraft({ target, text: typed });
   const { save } = useNotes(target.courseId);
-  const isEdit = 'id' in target;
-  const original = (isEdit && target.text) || '';
-  const [text, setText] = useDraft(`note/${isEdit ? target.id : target.bookletId}`, original);
   const [error, setError] = useState<string | null>(null);
   const [isSaving, whileSaving] = useBusy();
 
@@ -37,7 +43,7 @@ export function NoteSheet({ target: latest, onClose }: Props): ReactNode {
     const invalid = findTextProblem(text, MAX_NOTE_LENGTH);
     const problem = invalid ? messages[invalid] : await save(target, text.trim());
     if (problem) return setError(problem);
-    setText(original);
+    setText('');
     toast(t('notes.saved'));
     onClose();
   }

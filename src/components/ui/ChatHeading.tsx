@@ -24,6 +24,9 @@ export function ChatHeading({ title, detail }: { title: string; detail?: string 
 const useStyles = themed(colors =>
   StyleSheet.create({
     heading: {
+      // Where the keyboard leaves little room, this gives way and the input bar does not.
+      flexShrink: 1,
+      overflow: 'hidden',
       paddingHorizontal: space.lg,
       paddingVertical: space.sm,
       borderBottomWidth: 1,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 
 import { radius, space, themed, TOUCH_TARGET, useColors } from '@/theme';
 import { findTextProblem } from '@fernleaf/contract';
@@ -34,6 +34,7 @@ export function InputBar({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   const canSend = !disabled && !busy && findTextProblem(text, limit) === null;
   return (
     <Bar>
@@ -48,7 +49,7 @@ export function InputBar({
           placeholderTextColor={useColors().textMuted}
           value={text}
           onChangeText={onChange}
-          style={[styles.input, disabled && styles.disabled]}
+          style={[styles.input, { maxHeight: height / 6 }, disabled && styles.disabled]}
         />
         <IconButton
           icon="send"
@@ -69,7 +70,6 @@ const useStyles = themed(colors =>
     input: {
       flex: 1,
       minHeight: TOUCH_TARGET,
-      maxHeight: 140,
       padding: space.md,
       fontSize: 16,
       color: colors.text,

@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   FlatList,
   type FlatListProps,
@@ -8,22 +9,26 @@ import {
   StyleSheet,
 } from 'react-native';
 
+import { useToast } from '@/hooks/useToast';
 import { space, useColors } from '@/theme';
 
 interface Refreshable {
   /** Turns on pull to refresh. */
-  refresh?(): Promise<unknown>;
+  refresh?(): Promise<boolean>;
 }
 
 function usePullToRefresh(
   refresh: Refreshable['refresh']
 ): ReactElement<RefreshControlProps> | undefined {
+  const { t } = useTranslation();
+  const toast = useToast();
   const { primary } = useColors();
   const [isPulled, setPulled] = useState(false);
   if (!refresh) return undefined;
-  const pull = (): void => {
+  const pull = async (): Promise<void> => {
     setPulled(true);
-    void refresh().finally(() => setPulled(false));
+    if (!(await refresh())) toast(t('common.notRefreshed'));
+    setPulled(false);
   };
   return (
     <RefreshControl refreshing={isPulled} onRefresh={pull} tintColor={primary} colors={[primary]} />
@@ -35,6 +40,7 @@ export function Page({ refresh, children }: Refreshable & { children: ReactNode 
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      style={styles.body}
       contentContainerStyle={styles.content}
       refreshControl={usePullToRefresh(refresh)}
     >
@@ -54,6 +60,9 @@ export function PageList<T>({ refresh, ...list }: ListProps<T>): ReactNode {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       windowSize={7}
+      style={styles.body}
+      // Android would detach a row that the keyboard covers, and with it that row's open sheet.
+      removeClippedSubviews={false}
       contentContainerStyle={styles.content}
       refreshControl={usePullToRefresh(refresh)}
       {...list}
@@ -62,5 +71,6 @@ export function PageList<T>({ refresh, ...list }: ListProps<T>): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  body: { flex: 1 },
   content: { flexGrow: 1, gap: space.md, padding: space.lg },
 });

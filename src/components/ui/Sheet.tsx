@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -23,6 +24,8 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  // It would otherwise stay on top of a screen that a push has opened.
+  if (!useIsFocused()) return null;
   return (
     <Modal
       transparent
@@ -38,7 +41,11 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
           onPress={onClose}
           style={{ flexGrow: tall ? 0 : 1, minHeight: top + space.lg }}
         />
-        <View aria-modal style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
+        <View
+          onAccessibilityEscape={onClose}
+          aria-modal
+          style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}
+        >
           <Row style={styles.header}>
             <Column fill>
               <Text variant="title" role="heading">

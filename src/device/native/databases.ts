@@ -1,4 +1,6 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { defaultDatabaseDirectory, deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 
 import type { Databases } from '../databases';
 
@@ -10,6 +12,8 @@ export const databases: Databases = {
       // FTS5 finalizes its own statements on close, and crashes if that has been done for it.
       finalizeUnusedStatementsBeforeClosing: false,
     });
+    // The index can be built again, so it stays out of the iCloud backup.
+    if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(defaultDatabaseDirectory);
     return {
       exec: sql => db.execAsync(sql),
       run: async (sql, values) => void (await db.runAsync(sql, values)),

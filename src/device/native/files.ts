@@ -28,7 +28,13 @@ export const files: Files = {
   uriOf: path => fileAt(path).uri,
   freeBytes: async () => Paths.availableDiskSpace ?? null,
   sha256: path => BlobUtil.fs.hash(plainPathOf(fileAt(path)), 'sha256'),
-  openElsewhere: (path, mimeType) => shareAsync(fileAt(path).uri, { mimeType }),
+
+  async openElsewhere(path, mimeType) {
+    // Android's share sheet lists apps to send a file to, not apps that show it.
+    if (Platform.OS === 'android')
+      await BlobUtil.android.actionViewIntent(plainPathOf(fileAt(path)), mimeType);
+    else await shareAsync(fileAt(path).uri, { mimeType });
+  },
 
   async sizeOf(path) {
     const file = fileAt(path);
@@ -50,8 +56,8 @@ export const files: Files = {
     }
   },
 
-  async copyIn(uri, path) {
-    await new File(uri).copy(await prepareTarget(path));
+  async moveIn(uri, path) {
+    await new File(uri).move(await prepareTarget(path));
   },
 
   async remove(path) {

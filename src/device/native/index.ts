@@ -1,4 +1,5 @@
 import type { Device } from '../device';
+
 import { bookletViews } from './booklets';
 import { databases } from './databases';
 import { files } from './files';

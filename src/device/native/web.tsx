@@ -9,6 +9,13 @@ declare module 'react-native' {
   export const Networking: { clearCookies(done: (hadCookies: boolean) => void): void };
 }
 
+/** On Android, `localStorage` outlasts an incognito view and would pass to the next student. */
+const FORGET_EARLIER_VISITS = `
+  if (!sessionStorage.getItem('fernleaf')) localStorage.clear();
+  sessionStorage.setItem('fernleaf', 'visiting');
+  true;
+`;
+
 function WebPage({ ref, url, shouldLoad, onNavigate, onError, onCrash }: WebPageProps): ReactNode {
   const view = useRef<WebView>(null);
   useImperativeHandle(ref, () => ({ goBack: () => view.current?.goBack() }));
@@ -18,6 +25,7 @@ function WebPage({ ref, url, shouldLoad, onNavigate, onError, onCrash }: WebPage
       ref={view}
       source={{ uri: url }}
       incognito
+      injectedJavaScriptBeforeContentLoaded={FORGET_EARLIER_VISITS}
       allowsBackForwardNavigationGestures
       // Any narrower list matches by prefix, and opens what it misses without asking us.
       originWhitelist={['*']}

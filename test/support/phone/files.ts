@@ -29,7 +29,7 @@ export function createFiles(folder, route) {
     sizeOf: async path => fs.statSync(at(path), { throwIfNoEntry: false })?.size ?? null,
     list: async path => (fs.existsSync(at(path)) ? fs.readdirSync(at(path)) : []),
     sha256: async path => hash('sha256', fs.readFileSync(at(path))),
-    copyIn: async (uri, path) => fs.copyFileSync(uri, prepare(path)),
+    moveIn: async (uri, path) => fs.renameSync(uri, prepare(path)),
     remove: async path => fs.rmSync(at(path), { recursive: true, force: true }),
     openElsewhere: async path => void files.opened.push(fs.readFileSync(at(path))),
 

@@ -10,6 +10,7 @@ import { createEmitter } from '@/lib/emitter';
 import { createScriptedPush } from '../../../dev/stand-ins/scripted-push';
 import { startFaultProxy } from '../fault-proxy';
 import { authorize } from '../sign-in';
+
 import { createDatabases } from './databases';
 import { createFiles } from './files';
 import { createSecureStorage, createStorage } from './storage';

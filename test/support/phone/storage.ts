@@ -12,8 +12,7 @@ export function createStorage() {
 
   const storage = {
     capacity: 6 * MB,
-    writes: 0,
-    usedBytes,
+    values,
     dump: () => [...values.values()].join('\n'),
     getItem: async key => read(key),
     getAllKeys: async () => [...values.keys()].sort(),
@@ -23,7 +22,6 @@ export function createStorage() {
       const value = Buffer.from(text);
       const growth = value.length - (values.get(key)?.length ?? 0);
       if (usedBytes() + growth > storage.capacity) throw new Error('database or disk is full');
-      storage.writes += 1;
       values.set(key, value);
     },
   };

@@ -1,11 +1,12 @@
-import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useMemo } from 'react';
+import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
+import { type ReactNode, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GradeList } from '@/components/grades/GradeList';
 import { EmptyState, Placeholder } from '@/components/ui';
 import { useCourses } from '@/hooks/useCourses';
 import { useAssessments, useMarkSeenOnLeaving } from '@/hooks/useGrades';
+import { refreshAll } from '@/hooks/useResource';
 import { gradeRowsOf } from '@/lib/grade-rows';
 
 export default function GradesScreen(): ReactNode {
@@ -13,7 +14,10 @@ export default function GradesScreen(): ReactNode {
   const { item } = useLocalSearchParams<{ item?: string }>();
   const assessments = useAssessments();
   const courses = useCourses();
+  const navigation = useNavigation<{ setParams(params: object): void }>();
   useMarkSeenOnLeaving();
+  // Forgotten on leaving, so that the same item can be opened again.
+  useFocusEffect(useCallback(() => () => navigation.setParams({ item: undefined }), [navigation]));
 
   const rows = useMemo(
     () => gradeRowsOf(assessments.data?.items ?? [], courses.data?.items ?? [], item),
@@ -23,7 +27,7 @@ export default function GradesScreen(): ReactNode {
     <GradeList
       rows={rows}
       openedId={item}
-      refresh={() => Promise.all([assessments.refresh(), courses.refresh()])}
+      refresh={() => refreshAll(assessments, courses)}
       empty={
         assessments.data ? (
           <EmptyState icon="ribbon" title={t('grades.empty')} line={t('grades.emptyLine')} />

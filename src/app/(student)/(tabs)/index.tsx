@@ -15,6 +15,7 @@ import { useCourses } from '@/hooks/useCourses';
 import { useNews } from '@/hooks/useEditorial';
 import { useAssessments } from '@/hooks/useGrades';
 import { useInbox } from '@/hooks/useMail';
+import { refreshAll } from '@/hooks/useResource';
 import { latestGraded } from '@/lib/grade-rows';
 
 const GRADES_SHOWN = 3;
@@ -30,11 +31,7 @@ export default function HomeScreen(): ReactNode {
   const latest = latestGraded(assessments.data?.items ?? []).slice(0, GRADES_SHOWN);
 
   return (
-    <Page
-      refresh={() =>
-        Promise.all([inbox, assessments, courses, news].map(({ refresh }) => refresh()))
-      }
-    >
+    <Page refresh={() => refreshAll(inbox, assessments, courses, news)}>
       <Hero />
       <SearchLink label={t('search.field')} onPress={() => router.navigate('/search')} />
       <FailedMailNotice />

@@ -1,13 +1,17 @@
 import { DownloadTask, File, Paths, UploadType } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import { files } from '../files';
 
 jest.mock('react-native-blob-util', () => ({
+  android: { actionViewIntent: jest.fn() },
   fs: { hash: jest.fn() },
   ios: { excludeFromBackupKey: jest.fn() },
 }));
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const transfer = path => ({
   url: 'https://campus.example/file',
@@ -46,10 +50,10 @@ test('a missing folder lists as empty', async () => {
   expect(await files.list('nowhere')).toEqual([]);
 });
 
-test('a picked file is copied into a folder that did not exist', async () => {
+test('a picked file is moved into a folder that did not exist', async () => {
   const picked = new File(Paths.cache, 'scan.pdf');
   picked.write('%PDF');
-  await files.copyIn(picked.uri, 'c/mail/one.pdf');
+  await files.moveIn(picked.uri, 'c/mail/one.pdf');
   expect(await files.list('c/mail')).toEqual(['one.pdf']);
 });
 
@@ -65,6 +69,13 @@ test('a part is resumed from its last byte on Android, and begun afresh on iOS',
 test('downloads are kept out of the iCloud backup', async () => {
   await files.download(transfer('e/one.pdf'));
   expect(BlobUtil.ios.excludeFromBackupKey).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+});
+
+test('an attachment goes to a viewer on Android, and to the share sheet on iOS', async () => {
+  await files.openElsewhere('g/one.pdf', 'application/pdf');
+  expect(
+    Platform.OS === 'android' ? BlobUtil.android.actionViewIntent : shareAsync
+  ).toHaveBeenCalledTimes(1);
 });
 
 test('an upload is a multipart form with the field `file`', async () => {

@@ -25,6 +25,7 @@ export function PdfBooklet(props: BookletViewProps): ReactElement {
         style={styles.pages}
         fitPolicy={FIT_WIDTH}
         maxScale={5}
+        enableDoubleTapZoom
         trustAllCerts={false}
         renderActivityIndicator={() => <View />}
         onLoadComplete={(pageCount, _path, _size, outline) =>

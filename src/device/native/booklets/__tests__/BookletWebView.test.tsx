@@ -4,6 +4,7 @@ import { act, render } from '@testing-library/react-native';
 
 import { EpubBooklet } from '../EpubBooklet';
 import { HtmlBooklet } from '../HtmlBooklet';
+
 import { viewProps } from './view-props';
 
 const mockWebView = { render: jest.fn(), mount: jest.fn(), postMessage: jest.fn() };

@@ -2,6 +2,7 @@ import { act, render } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
 import { PdfBooklet } from '../PdfBooklet';
+
 import { viewProps } from './view-props';
 
 const mockNativeView = jest.fn();
