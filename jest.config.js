@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Without this, Expo swaps in its own fetch, under which axios resolves with no status.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 // The tests unmount the app themselves, also in mid-test, to stand for its being killed.
@@ -25,5 +27,6 @@ module.exports = {
   projects: [project('ios', [screens, units]), project('android', [screens, adapters])],
   globalSetup: './test/support/jest-start.cjs',
   globalTeardown: './test/support/jest-stop.cjs',
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 60_000,
 };

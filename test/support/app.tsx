@@ -20,6 +20,8 @@ export const staff = createStaff(addresses.serverUrl);
 // Replies from the real server arrive when they will, not inside `act`.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 globalThis.WebSocket = WebSocket;
+// React records a stack for every element, and Jest's 100 frames make that slow.
+Error.stackTraceLimit = 10;
 configure({ asyncUtilTimeout: 15_000 });
 
 function kill() {
