@@ -60,7 +60,7 @@ async function addCourse(office: BackOffice, course: SampleCourse): Promise<void
 }
 
 export async function fillSampleCampusOnce(office: BackOffice): Promise<void> {
-  // Mail is filled in last, so a campus that has any is complete.
+  // Mail is filled in last, so a campus with mail is complete.
   const threads = await office.get<Page<MailThread>>('/threads');
   if (threads.items.length > 0) return;
 

@@ -10,6 +10,8 @@ export const TIMING = {
   retryDelay: 5_000,
   /** Lets a run of page turns go out as one change. */
   changeDelay: 1_000,
+  /** What was fetched ahead this recently is not asked for again. */
+  fetchAheadInterval: 60_000,
   pollInterval: 5_000,
   heartbeatInterval: 15_000,
   firstReconnectDelay: 1_000,

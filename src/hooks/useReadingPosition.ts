@@ -1,11 +1,11 @@
 import isEqual from 'fast-deep-equal';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import type { Whereabouts } from '@/device/booklet-views';
 import { bestEffort } from '@/lib/async';
 import { type BookletFile, keyOf } from '@/lib/booklets';
 import { positionChange, syncedPositions } from '@/services/study.service';
-import type { Place, ReadingPosition } from '@fernleaf/contract';
+import { MAX_TITLE_LENGTH, type Place, type ReadingPosition } from '@fernleaf/contract';
 
 import { useResource } from './useResource';
 import { useStudentScope } from './useStudentScope';
@@ -35,10 +35,13 @@ export function useReadingPosition(file: BookletFile): PositionTracking {
   const [whereabouts, setWhereabouts] = useState<Whereabouts | null>(null);
   const [isDismissed, setDismissed] = useState(false);
 
-  useEffect(() => bestEffort(preferences.set('lastOpened', key)), [preferences, key]);
-
-  function onMove(next: Whereabouts): void {
+  function onMove({ section, ...reported }: Whereabouts): void {
+    const next = {
+      ...reported,
+      section: section && [...section].slice(0, MAX_TITLE_LENGTH).join(''),
+    };
     setWhereabouts(next);
+    if (!whereabouts) bestEffort(preferences.set('lastOpened', key));
     // Merely opening a booklet must not outrank reading that was done on another device.
     if (!whereabouts || isEqual(whereabouts.place, next.place)) return;
     const position = {

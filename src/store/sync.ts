@@ -1,15 +1,14 @@
 import { onAbort } from '@/lib/async';
-import { authConfig } from '@/services/auth.service';
-import { assessments, courses, modulesOf } from '@/services/courses.service';
-import { faq, news } from '@/services/editorial.service';
+import { assessments, courses } from '@/services/courses.service';
+import { news } from '@/services/editorial.service';
 import type { Live } from '@/services/live.service';
 import { folders, messagesOf } from '@/services/mail.service';
 import type { Resource } from '@/services/resource';
 import { me } from '@/services/student.service';
-import { notesOf, syncedPositions } from '@/services/study.service';
-import { isReadable, type LiveEvent } from '@fernleaf/contract';
+import type { LiveEvent } from '@fernleaf/contract';
 
 import { type Cache, reloadAll } from './cache.store';
+import { createFetchAhead } from './fetch-ahead';
 import type { StudentCore } from './student-core';
 
 const HOME = [me, courses, assessments, folders.inbox, news];
@@ -27,35 +26,10 @@ function changedBy(event: LiveEvent, cache: Cache): Resource<unknown>[] {
   }
 }
 
-/** Fetches what the offline banner promises, one request at a time so that screens come first. */
-async function fetchAhead({ cache, connection }: StudentCore): Promise<void> {
-  let hasMissedAny = false;
-  async function fetchEach(resources: Resource<unknown>[]): Promise<void> {
-    for (const resource of resources) {
-      if (connection.store.getState().online && !(await cache.refresh(resource)))
-        hasMissedAny = true;
-    }
-  }
-
-  const enrolled = cache.get(courses)?.items ?? [];
-  await fetchEach(
-    enrolled.filter(({ status }) => isReadable(status)).map(({ id }) => modulesOf(id))
-  );
-  await fetchEach([syncedPositions, folders.sent]);
-
-  const threads = Object.values(folders).flatMap(folder => cache.get(folder)?.items ?? []);
-  for (const { id, lastMessageId } of threads) {
-    const isCurrent = cache.get(messagesOf(id))?.thread.lastMessageId === lastMessageId;
-    if (!isCurrent) await fetchEach([messagesOf(id)]);
-  }
-  await fetchEach([...enrolled.map(({ id }) => notesOf(id)), authConfig, faq]);
-  if (hasMissedAny) throw new Error('Some reads are still to be made');
-}
-
 /** Keeps the cache current: by live events, by polling while there are none, and by catching up. */
 export function startSync(core: StudentCore, live: Live): void {
   const { cache, chore, connection, device, signal, timing } = core;
-  const ahead = chore(() => fetchAhead(core));
+  const ahead = chore(createFetchAhead(core));
 
   // No second event will come for a change whose read has failed.
   const missed = new Map<string, Resource<unknown>>();

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import { startPreview } from '../support/preview';
 
-import { emptyTour, fullTour } from './tours';
+import { emptyTour, failingTour, fullTour } from './tours';
 import { createVisitor } from './visitor';
 
 const LIGHT = { language: 'en', colorScheme: 'light', width: 430, height: 900 };
@@ -21,7 +21,7 @@ if (folder) {
   await Promise.all(
     [LIGHT, DARK].map(look =>
       withPreview(async preview => {
-        for (const tour of [fullTour, emptyTour]) {
+        for (const tour of [fullTour, emptyTour, failingTour]) {
           const target = join(folder, `${look.colorScheme}-${tour.name}`);
           await tour(
             await createVisitor(preview, { ...look, numbered: true }, target),

@@ -1,3 +1,6 @@
+const LONG_TITLE =
+  'Krankenhausfinanzierungsreformgesetz und Pflegepersonaluntergrenzen im Vergleich';
+
 const chip = (format, state = '') => new RegExp(`^${format} \\w+ The heart.*${state}$`);
 
 async function readAndMark({ t, page, tap, type, back, photograph }) {
@@ -131,14 +134,18 @@ export async function fullTour(visitor) {
   await photograph('assistant-offline');
   await back();
   await back();
-  await tab('more');
+  for (const name of ['home', 'courses', 'grades', 'mail']) {
+    await tab(name);
+    await photograph(`${name}-offline`);
+  }
+  await visitMore(visitor, '-offline');
   await tap(t('signOut.action'));
   await photograph('sign-out');
 }
 
 /** A new student with nothing yet, on a campus that has published nothing. */
 export async function emptyTour(visitor, campus) {
-  const { t, tap, tab, photograph } = visitor;
+  const { t, tab, photograph } = visitor;
   for (const table of ['news', 'faq']) await campus.db.deleteFrom(table).execute();
   await visitor.signIn('A visitor');
   await visitor.page.getByRole('button', { name: t('common.retry') }).waitFor();
@@ -149,9 +156,15 @@ export async function emptyTour(visitor, campus) {
     await photograph(`${name}-empty`);
   }
   await visitMore(visitor, '-empty');
+}
 
-  await campus.staff.enrol({ id: 'jonas' }, { id: 'research' });
-  await visitor.page.route(`${campus.url}/files/**`, route =>
+/** A student for whom one thing after another goes wrong. */
+export async function failingTour(visitor, campus) {
+  const { t, page, tap, tab, type, back, photograph } = visitor;
+  const { staff } = campus;
+  await visitor.signIn('Jonas Okafor');
+  await staff.enrol({ id: 'jonas' }, { id: 'research' });
+  await page.route(`${campus.url}/files/**`, route =>
     route.fulfill({ body: 'damaged', headers: { 'access-control-allow-origin': '*' } })
   );
   await tab('courses');
@@ -159,7 +172,41 @@ export async function emptyTour(visitor, campus) {
   await tap(/^PDF/);
   await visitor.scroll();
   await photograph('download-failed');
+  await page.unrouteAll();
+  await staff.publish({ moduleId: 'research-1' }, { id: 'study-designs', title: LONG_TITLE });
+  await tap(t('common.retry'));
+  await tap(new RegExp(`^PDF.*${t('downloads.state.done')}$`));
+  await page.getByText(t('reader.failed')).waitFor();
+  await photograph('reader-failed');
+  await back();
+  await photograph('course-long-title');
+  await tap(t('target.title'));
+  await photograph('target-empty');
+  await back();
+  await back();
+
+  await page.route(`${campus.url}/threads`, route => route.abort());
+  await tab('mail');
+  await tap(t('mail.new'));
+  await type(t('compose.subject'), LONG_TITLE);
+  await type(t('compose.body'), 'The booklet will not open.');
+  await tap(t('common.send'));
+  await page
+    .getByText(t('mail.sendState.failed'))
+    .first()
+    .waitFor({ state: 'attached', timeout: 30_000 });
+  await photograph('thread-failed');
+  await back();
+  await tab('home');
+  await photograph('home-mail-failed');
+  await tap(t('search.field'));
+  await type(t('search.field'), 'nothing');
+  await photograph('search-empty');
+  await back();
+
   await visitor.goOffline();
-  await tap(t('notes.short'));
+  await tab('courses');
+  await tap('Research Methods');
+  await tap(t('assistant.open'));
   await photograph('not-loaded');
 }

@@ -36,7 +36,6 @@ const selectCourses = compileOnce<[string], CourseRow>((db, studentId) => {
     .select(['language', 'status', 'graded', 'total'])
     .where('studentId', '=', studentId)
     .orderBy(sql`array_position(array['active', 'paused', 'completed', 'cancelled'], status)`)
-    .orderBy('startDate', 'desc')
     .orderBy('title')
     .orderBy('courses.id');
 });

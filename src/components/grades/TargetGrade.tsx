@@ -17,7 +17,7 @@ import { useAssessments } from '@/hooks/useGrades';
 import { useStudentScope } from '@/hooks/useStudentScope';
 import { latestGraded, summaryOf } from '@/lib/grade-rows';
 import { type Outlook, outlookFor, parseTarget } from '@/lib/target-grade';
-import type { Course } from '@fernleaf/contract';
+import { type Course, MAX_GRADE, MIN_GRADE } from '@fernleaf/contract';
 
 import { GradeChart } from './GradeChart';
 
@@ -81,6 +81,7 @@ export function TargetGrade({ course }: { course: Course }): ReactNode {
         <TextField
           label={t('target.field')}
           inputMode="decimal"
+          placeholder={`${formats.grade(MIN_GRADE)} – ${formats.grade(MAX_GRADE)}`}
           maxLength={5}
           value={text}
           onChangeText={typed => setDraft({ text: typed })}

@@ -1,12 +1,14 @@
+import { router } from 'expo-router';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, EmptyState, Page, Spinner } from '@/components/ui';
+import { Button, Column, EmptyState, Page, Spinner } from '@/components/ui';
 import type { BookletViewHandle, OpenedBooklet, OpenFailure } from '@/device/booklet-views';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { usePageStyle } from '@/hooks/usePageStyle';
 import { useReadingPosition } from '@/hooks/useReadingPosition';
 import { useRuntime } from '@/hooks/useRuntime';
+import { routes } from '@/lib/routes';
 import type { InstalledCopy } from '@/store/library.store';
 import type { Place } from '@fernleaf/contract';
 
@@ -45,6 +47,14 @@ export function Reader({ copy, place, onRetry }: Props): ReactNode {
           title={t('reader.failed')}
           line={t(`reader.problem.${failure}`)}
           action={{ label: t('common.retry'), onPress: onRetry }}
+        />
+        <Button
+          tone="primary"
+          icon="mail"
+          label={t('reader.tellSupport')}
+          onPress={() =>
+            router.navigate(routes.compose({ to: 'tech_support', courseId: copy.courseId }))
+          }
         />
       </Page>
     );

@@ -30,7 +30,11 @@ export function EmptyState({ icon, title, line, tone = 'primary', action }: Prop
           {line}
         </Text>
       )}
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -43,6 +47,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.xl,
   },
+  action: { minWidth: 160, maxWidth: '100%', marginTop: space.sm },
   circle: {
     width: 88,
     height: 88,

@@ -20,6 +20,7 @@ export function Text({
   const look = {
     color: colors[color],
     flexShrink: 1,
+    minWidth: 0,
     textAlign: centered ? 'center' : 'auto',
   } as const;
   return (

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type BottomTabNavigationOptions, Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Brand, WebCampusButton } from '@/components/home/TopBar';
@@ -18,6 +18,8 @@ export default function TabsLayout(): ReactNode {
   const colors = useColors();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const barHeight = BAR_HEIGHT + Math.max(0, fontScale - 1) * typography.caption.lineHeight;
   const unread = useUnreadCount();
 
   function tab(title: string, icon: IconName): BottomTabNavigationOptions {
@@ -34,11 +36,11 @@ export default function TabsLayout(): ReactNode {
     <Tabs
       screenLayout={({ children }) => <ScreenFrame aboveTabBar>{children}</ScreenFrame>}
       screenOptions={{
-        headerStyle: { height: BAR_HEIGHT + insets.top },
+        headerStyle: { height: barHeight + insets.top },
         headerTitleAlign: 'left',
         headerTitleStyle: typography.headline,
         headerRightContainerStyle: styles.headerEnd,
-        tabBarStyle: [styles.tabBar, { height: BAR_HEIGHT + insets.bottom }],
+        tabBarStyle: [styles.tabBar, { height: barHeight + insets.bottom }],
         tabBarLabelStyle: styles.tabLabel,
         tabBarBadgeStyle: styles.badge,
         tabBarInactiveTintColor: colors.textMuted,
