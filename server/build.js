@@ -7,6 +7,7 @@ const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 await build({
   entryPoints: { main: 'src/main.ts', 'parser-process': 'src/booklet-parser/parser-process.ts' },
   outdir: 'dist',
+  tsconfig: '../tsconfig.node.json',
   bundle: true,
   platform: 'node',
   format: 'esm',

@@ -53,7 +53,11 @@ export async function createServer(settings: Settings, parts: Parts): Promise<Ap
   await migrate(settings.DATABASE_URL);
 
   const app = await createApp(settings, parts.logStream);
-  const db = openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
+  const db = openDatabase(
+    settings.DATABASE_URL,
+    settings.DATABASE_POOL_SIZE,
+    parts.timing.databaseTimeout
+  );
   const bookletParser = createBookletParser();
   const context: Context = {
     ...parts,

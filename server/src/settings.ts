@@ -7,13 +7,19 @@ const Secret = z.string().min(32, 'must have at least 32 characters');
 const WebAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
 const PerMinute = z.coerce.number('must be a number').int().min(1);
 
+const AddressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+function isAddressList(text: string): boolean {
+  return text.split(',').every(entry => AddressOrRange.safeParse(entry.trim()).success);
+}
+
 const Settings = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must begin with postgres://'),
   DATABASE_POOL_SIZE: z.coerce.number('must be a number').int().min(2).default(10),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(4000),
   PUBLIC_URL: WebAddress.transform(url => url.replace(/\/$/, '')),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: z.string().refine(isAddressList, 'must be IP addresses or ranges').optional(),
   TOKEN_SECRET: Secret,
   BACK_OFFICE_KEY: Secret,
   WEB_CAMPUS_KEY: Secret,

@@ -1,5 +1,6 @@
 /** Milliseconds. Handed to the server so that no test has to wait them out. */
 export const TIMING = {
+  databaseTimeout: 30_000,
   socketAuthDeadline: 10_000,
   socketPingInterval: 30_000,
   listenCheckInterval: 5_000,

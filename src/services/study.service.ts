@@ -37,7 +37,7 @@ export function noteRemoval(note: Note, basedOn: string[]): NoteChange {
   return {
     ...noteEdit(note, basedOn),
     method: 'POST',
-    path: path`/notes/${note.id}/removal`,
+    path: '/note-removals',
     body: { basedOn },
   };
 }

@@ -1,12 +1,13 @@
 import type { PickedFile } from '@/device/pickers';
-import { attachmentTypeOf, SIGNATURE_LENGTH } from '@/lib/attachment-type';
 import { fetchAttachmentUrl } from '@/services/mail.service';
 import { downloadChecked, removeAllBut } from '@/services/transfer.service';
 import {
   type AttachmentType,
+  attachmentTypeOf,
   type FileRef,
   type MailMessage,
   MAX_ATTACHMENT_BYTES,
+  SIGNATURE_BYTES,
 } from '@fernleaf/contract';
 
 import type { StudentCore } from './student-core';
@@ -70,7 +71,7 @@ export function createAttachments({
 
   return {
     async adopt({ uri, name }) {
-      const { sizeBytes, start } = await files.inspect(uri, SIGNATURE_LENGTH);
+      const { sizeBytes, start } = await files.inspect(uri, SIGNATURE_BYTES);
       if (sizeBytes > MAX_ATTACHMENT_BYTES) return { problem: 'too-large', sizeBytes };
       const contentType = attachmentTypeOf(start);
       if (!contentType) return { problem: 'wrong-type', sizeBytes };

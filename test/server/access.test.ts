@@ -26,8 +26,7 @@ const OPEN = [
   '/live',
 ];
 
-/** Routes whose id names nothing of another student's: news is shared, and note ids are private. */
-const NOT_OWNED = ['/news/:id', '/notes/:id/removal'];
+const SHARED = ['/news/:id'];
 
 const isForStaff = url => url.startsWith('/back-office/');
 const isForWebCampus = url => url.startsWith('/web-campus/');
@@ -67,7 +66,7 @@ test.each([
     "another student's token",
     404,
     async () => (await campus.newStudent()).accessToken,
-    url => isForStudents(url) && url.includes(':id') && !NOT_OWNED.includes(url),
+    url => isForStudents(url) && url.includes(':id') && !SHARED.includes(url),
   ],
 ])('every route answers %s with %i', async (_name, expected, getToken, appliesTo) => {
   const client = createClient(campus.url, await getToken());

@@ -71,7 +71,7 @@ export async function createExamples(campus) {
       revision: randomUUID(),
       basedOn: [],
     },
-    '/notes/:id/removal': { basedOn: [randomUUID()] },
+    '/note-removals': { basedOn: [randomUUID()] },
     '/web-campus/redeem': { ticket: 'unknown' },
     '/back-office/students/:id/enrolments/:courseId': { status: 'active' },
     '/back-office/threads/:id/messages/:messageId': {

@@ -26,8 +26,9 @@ const fields = {
   gradedAt: orNull(Timestamp),
 };
 
+/** Strict, because a misspelt `grade` would otherwise count as left out and wipe the result. */
 export const AssessmentInput = z
-  .object(fields)
+  .strictObject({ id: Id.optional(), ...fields })
   .refine(({ points, maxPoints }) => points === null || maxPoints === null || points <= maxPoints, {
     path: ['points'],
     error: 'must not exceed maxPoints',

@@ -42,7 +42,7 @@ export const Timestamp = z.iso
   .datetime({
     offset: true,
     abort: true,
-    error: 'must be a time with its zone, such as 2027-03-01T09:30:00Z',
+    error: 'must be a time written as 2027-03-01T09:30:00Z or 2027-03-01T10:30:00+01:00',
   })
   .overwrite(value => new Date(value).toISOString())
   .refine(value => IN_OUR_ERA.test(value), OUTSIDE_OUR_ERA);

@@ -24,7 +24,7 @@ export function assessmentRoutes(app: App, { db }: Context): void {
         response: { 200: Assessment },
       },
     },
-    ({ params, body }) => saveAssessment(db, { ...params, ...body })
+    ({ params, body }) => saveAssessment(db, { ...body, id: params.id })
   );
 
   app.delete(

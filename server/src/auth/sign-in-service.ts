@@ -25,8 +25,12 @@ const WRONG_ID_TOKEN = [
   'OAUTH_INVALID_RESPONSE',
 ];
 
+/** The operator's fault, not the student's. */
+const WRONG_CLIENT = ['invalid_client', 'unauthorized_client'];
+
 function isRefusal(error: unknown): boolean {
-  if (error instanceof oidc.ResponseBodyError) return error.status < 500;
+  if (error instanceof oidc.ResponseBodyError)
+    return error.status < 500 && !WRONG_CLIENT.includes(error.error);
   return WRONG_ID_TOKEN.includes(codeOf(error) ?? '');
 }
 
@@ -75,7 +79,8 @@ export function createSignInService(
         // An expected nonce makes the library insist on an ID token.
         return tokens.claims()!.sub;
       } catch (error) {
-        if (!isRefusal(error)) throw unavailable('sign-in service', error);
+        const cause = error instanceof oidc.ResponseBodyError ? new Error(error.error) : error;
+        if (!isRefusal(error)) throw unavailable('sign-in service', cause);
         throw new Refusal(401, 'sign-in-refused', 'code: the sign-in service did not accept it');
       }
     },

@@ -17,6 +17,7 @@ export function compileOnce<Values extends unknown[], Row>(
   let query: CompiledQuery<Row> | undefined;
   return async (db, ...parameters) => {
     query ??= build(db, ...(placeholders as Placeholders<Values>)).compile();
+    if (query.parameters.length > 0) throw new Error('Write constants with sql.lit');
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }

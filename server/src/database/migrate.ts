@@ -5,12 +5,12 @@ import type pg from 'pg';
 import { codeOf } from '../error-code';
 import { StartupError } from '../startup-error';
 
-import { createPool } from './connection';
 import * as people from './migrations/001-people';
 import * as courses from './migrations/002-courses';
 import * as mail from './migrations/003-mail';
 import * as editorial from './migrations/004-editorial';
 import * as study from './migrations/005-study';
+import { createPool } from './pool';
 
 /** A released migration never changes: add the next one. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -36,6 +36,10 @@ export async function migrate(url: string): Promise<void> {
   const pool = createPool({ connectionString: url });
   const lockHolder = await connectOrExplain(pool);
   try {
+    const { rows } = await lockHolder.query('show server_encoding');
+    if (rows[0].server_encoding !== 'UTF8')
+      throw new StartupError('The database must be encoded as UTF-8.');
+
     // Servers that start together take turns. The lock ends with the connection.
     await lockHolder.query(`select pg_advisory_lock(hashtext('fernleaf migrations'))`);
     await runMigrations({ pgPool: pool, logger: new Logger(() => () => {}) });

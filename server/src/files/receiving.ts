@@ -1,7 +1,8 @@
-import { createWriteStream } from 'node:fs';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 
-import { MB } from '@fernleaf/contract';
+import { attachmentTypeOf, MB, SIGNATURE_BYTES } from '@fernleaf/contract';
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromFile } from 'file-type';
 
@@ -21,7 +22,7 @@ const MULTIPART_OVERHEAD_BYTES = 64 * 1_024;
 const MAX_FILE_NAME_LENGTH = 200;
 
 function tidyFileName(name: string): string {
-  const characters = [...name.normalize().replace(/[\p{Control}\p{Surrogate}]/gu, '')];
+  const characters = [...name.normalize().replace(/.*[/\\]|[\p{Control}\p{Surrogate}]/gu, '')];
   return characters.slice(-MAX_FILE_NAME_LENGTH).join('') || 'file';
 }
 
@@ -34,8 +35,11 @@ async function streamToDisk(
   if (Number(request.headers['content-length']) > maxBytes + MULTIPART_OVERHEAD_BYTES)
     throw overLimit;
 
+  // A stream that has already ended would be waited for in vain.
+  if (request.raw.destroyed) throw new Error('Cut short');
   const part = await request.file({ limits: { fileSize: maxBytes + 1, files: 1, fields: 10 } });
   if (part?.fieldname !== 'file') throw invalid('file', 'is missing from the multipart form');
+  if (part.file.destroyed) throw new Error('Cut short');
 
   const target = createWriteStream(path);
   part.file.once('limit', () => part.file.destroy(overLimit));
@@ -43,6 +47,12 @@ async function streamToDisk(
   if (target.bytesWritten > maxBytes) throw overLimit;
   if (target.bytesWritten === 0) throw invalid('file', 'is empty');
   return { fileName: part.filename ?? '', sizeBytes: target.bytesWritten };
+}
+
+async function contentTypeOf(path: string): Promise<string | undefined> {
+  const start = await buffer(createReadStream(path, { end: SIGNATURE_BYTES - 1 }));
+  const other = await fileTypeFromFile(path).catch(() => undefined);
+  return attachmentTypeOf(start) ?? other?.mime;
 }
 
 /** Whatever is not the fault of our own disk is a form that was malformed or cut short. */
@@ -62,14 +72,11 @@ export function receiveFile<T>(
       .catch(explainFailure)
       // Many clients read the reply only once they have sent everything.
       .finally(() => request.raw.unpipe().resume());
-    const type = await fileTypeFromFile(path).catch(() => {
-      throw invalid('file', 'is damaged');
-    });
     return keep({
       path,
       fileName: tidyFileName(request.query.fileName ?? fileName),
       sizeBytes,
-      contentType: type?.mime,
+      contentType: await contentTypeOf(path),
     });
   });
 }

@@ -1,4 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
+import { Readable } from 'node:stream';
 
 import type { FileRef } from '@fernleaf/contract';
 import contentDisposition from 'content-disposition';
@@ -31,10 +32,15 @@ export async function sendFile(
   file: FileRef,
   reply: FastifyReply
 ): Promise<FastifyReply> {
-  const range = rangeOf(file, reply.request.headers, reply);
-  const content = await fileStore.read(file.objectKey, range).catch(error => {
-    throw unavailable('file store', error);
-  });
+  const { headers, method } = reply.request;
+  const etag = `"${file.sha256}"`;
+  const range = rangeOf(file, headers, reply);
+  const needsBody = method === 'GET' && headers['if-none-match']?.replace('W/', '') !== etag;
+  const content = needsBody
+    ? await fileStore.read(file.objectKey, range).catch(error => {
+        throw unavailable('file store', error);
+      })
+    : Readable.from([]);
   if (range) {
     reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${file.sizeBytes}`);
   }
@@ -46,7 +52,7 @@ export async function sendFile(
       'content-disposition': contentDisposition(file.fileName, { fallback: asciiName }),
       'content-security-policy': 'sandbox',
       'accept-ranges': 'bytes',
-      etag: `"${file.sha256}"`,
+      etag,
     })
     .send(content);
 }

@@ -3,6 +3,7 @@ import { releaseWithdrawnFiles } from '../booklets/publishing';
 import type { Context } from '../context';
 import { NOW } from '../database/expressions';
 import { removeUnusedFiles } from '../files/removal';
+import { removeAbandonedScratchFiles } from '../files/scratch';
 
 const EXPIRING = ['signIns', 'refreshTokens', 'accessTokens', 'tickets'] as const;
 
@@ -12,4 +13,5 @@ export async function clearAway(context: Context): Promise<void> {
   await releaseWithdrawnFiles(db);
   await removeUnusedFiles(context);
   await removeUnusedTexts(db);
+  await removeAbandonedScratchFiles();
 }

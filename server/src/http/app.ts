@@ -17,6 +17,7 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import type { Parts } from '../parts';
 import type { Settings } from '../settings';
 
+import { closePromptly } from './closing';
 import { compressReply } from './compression';
 import { describeForLog, sendError } from './error-handler';
 import { acceptJson } from './json-bodies';
@@ -33,14 +34,6 @@ export type App = FastifyInstance<
 const MAX_JSON_BYTES = MB;
 const MAX_SOCKET_MESSAGE_BYTES = 4_096;
 const IDLE_CONNECTION_MS = 120_000;
-
-/** Node closes idle connections once, as closing begins. Those busy then would linger on. */
-function closeConnectionsAsTheyFinish(app: App): void {
-  app.addHook('preClose', async () => {
-    const timer = setInterval(() => app.server.closeIdleConnections(), 50).unref();
-    app.server.once('close', () => clearInterval(timer));
-  });
-}
 
 export async function createApp(settings: Settings, logStream: Parts['logStream']): Promise<App> {
   const app: App = Fastify({
@@ -63,7 +56,7 @@ export async function createApp(settings: Settings, logStream: Parts['logStream'
     throw notFound('route');
   });
   acceptJson(app);
-  closeConnectionsAsTheyFinish(app);
+  closePromptly(app);
 
   app.addHook('onRequest', (_request, reply, done) => {
     // The phones' own HTTP caches would outlive a sign-out.

@@ -2,20 +2,32 @@ import type { ErrorReply } from '@fernleaf/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 
-import { conflict, invalid, Refusal, tooLarge, unavailable, wrongType } from './refusals';
+import { codeOf } from '../error-code';
+
+import {
+  conflict,
+  invalid,
+  Refusal,
+  tooLarge,
+  unauthorized,
+  unavailable,
+  wrongType,
+} from './refusals';
 
 const FOREIGN_KEY_VIOLATION = '23503';
-export const UNIQUE_VIOLATION = '23505';
+const UNIQUE_VIOLATION = '23505';
 
 /** Connection, deadlock, resources, shutdown and system errors: all worth another try. */
 const PASSING_DATABASE_FAULT = /^(08|40|53|57|58)/;
 
 /** pg reports a lost connection as a plain Error, with at most a socket's code. */
-const LOST_CONNECTION = /ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|connect/i;
+const LOST_CONNECTION =
+  /ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|Connection terminated|trying to connect|not queryable/;
 
 function explainDatabaseError(error: pg.DatabaseError): Refusal | null {
   // PostgreSQL names a constraint table_column_kind, and our columns are named as the API's fields.
-  const field = error.constraint?.split('_')[1] ?? 'id';
+  const field = error.constraint?.match(/_(.+)_/)?.[1] ?? 'id';
+  if (field === 'signInId') return unauthorized('This sign-in has just ended.');
   if (error.code === FOREIGN_KEY_VIOLATION) return invalid(field, 'is unknown');
   if (error.code === UNIQUE_VIOLATION) return conflict(field, 'is already in use');
   const passing = error.severity === 'FATAL' || PASSING_DATABASE_FAULT.test(error.code ?? '');
@@ -52,11 +64,11 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
 }
 
 /** Leaves out an error's other fields: PostgreSQL's hold whole rows, the OIDC client's tokens. */
-export function describeForLog({ name, message, code, stack = '' }: FastifyError): {
+export function describeForLog({ name, message, code, cause, stack = '' }: FastifyError): {
   type: string;
   message: string;
   code: string;
   stack: string;
 } {
-  return { type: name, message, code, stack };
+  return { type: name, message, code: codeOf(cause) ?? code, stack };
 }

@@ -5,7 +5,7 @@ import { Logger, parseCrontab, run, type Runner, type TaskList } from 'graphile-
 import type pg from 'pg';
 
 import type { Context } from '../context';
-import { createPool } from '../database/connection';
+import { createPool } from '../database/pool';
 
 import { type Lane, LANES, runJob } from './lanes';
 import { rescueJobs } from './rescue';
@@ -55,7 +55,10 @@ async function keepRunning(
 }
 
 export function startJobs(context: Context): { stop(): Promise<void> } {
-  const pool = createPool({ connectionString: context.settings.DATABASE_URL, max: POOL_SIZE });
+  const pool = createPool(
+    { connectionString: context.settings.DATABASE_URL, max: POOL_SIZE },
+    context.timing.databaseTimeout
+  );
   const stopping = new AbortController();
   const lanes = LANES.map(lane => keepRunning(context, pool, lane, stopping.signal));
 

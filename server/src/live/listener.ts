@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 
 import type { Context } from '../context';
-import { CONNECT_TIMEOUT_MS } from '../database/connection';
+import { CONNECT_TIMEOUT_MS } from '../database/pool';
 
 import { CHANNEL, type Notice } from './notices';
 

@@ -64,7 +64,8 @@ async function append(
   const thread = await getThread(db, sender, threadId);
   const message = await findMessage(db, thread.id, id);
   if (!message) throw notFound('thread');
-  if (message.body !== body || message.fromStudent !== fromStudent) {
+  const isSameFile = message.attachment?.sha256 === attachment?.sha256;
+  if (message.body !== body || message.fromStudent !== fromStudent || !isSameFile) {
     throw conflict('id', 'belongs to a different message in this thread');
   }
   return { isNew: false, message };

@@ -22,8 +22,9 @@ export function saveNews(db: Database, item: NewsItem): Promise<void> {
       .executeTakeFirst();
     if (isDeepStrictEqual(before, item)) return;
 
-    await saveRecord(trx, 'news', item);
     const when = { runAt: new Date(item.publishedAt), key: `news ${item.id}` };
+    // An item that is moved to a later time is pushed anew when that time comes.
+    await saveRecord(trx, 'news', when.runAt > new Date() ? { ...item, announcedAt: null } : item);
     await enqueue(trx, 'announceNews', { newsId: item.id }, when);
   });
 }

@@ -10,6 +10,7 @@ import { saveNews } from './publishing';
 import { getNewsItem, listNews } from './queries';
 
 export function newsRoutes(app: App, { db }: Context): void {
+  // Everyone gets the same first page, so one read serves all who ask together.
   const readNewest = sharedPerTick(async studentIds => {
     const page = await listNews(db);
     return studentIds.map(() => page);

@@ -9,8 +9,8 @@ import { inBatches } from './batches';
 const STUDENTS_PER_JOB = 500;
 
 export function queuePush(trx: Database, job: PushJob, runAt?: Date): Promise<void> {
-  if (job.target.kind === 'news') return enqueue(trx, 'pushToMany', job, { runAt });
-  return enqueue(trx, 'pushToStudent', job, { runAt, flags: job.studentIds });
+  const name = job.target.kind === 'news' ? 'pushToMany' : 'pushToStudent';
+  return enqueue(trx, name, job, runAt && { runAt, flags: job.studentIds });
 }
 
 export function pushToStudent(trx: Database, studentId: string, target: PushTarget): Promise<void> {

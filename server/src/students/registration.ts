@@ -43,6 +43,8 @@ export function eraseStudent(db: Database, id: string): Promise<void> {
       .execute();
     await enqueue(trx, 'clearAway', {}, { key: 'clear away' });
 
+    // Threads first, in the order in which sending mail locks the two.
+    await trx.deleteFrom('threads').where('studentId', '=', id).execute();
     await trx.deleteFrom('students').where('id', '=', id).execute();
   });
 }

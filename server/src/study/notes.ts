@@ -69,17 +69,15 @@ export function saveNote(
   });
 }
 
-/** A note that another device has edited in the meantime stays. */
+/** Goes by revision, so it finds a copy made by a conflict, and spares another device's edit. */
 export async function removeNote(
   db: Database,
   studentId: string,
-  id: string,
   basedOn: string[]
 ): Promise<void> {
   await db
     .deleteFrom('notes')
     .where('studentId', '=', studentId)
-    .where('id', '=', id)
     .where(isAnyOf('revision', basedOn))
     .execute();
 }

@@ -46,11 +46,16 @@ export function studyRoutes(app: App, { db }: Context): void {
     }
   );
 
-  const write = { params: z.object({ id: Uuid }), response: NO_CONTENT };
-
   app.put(
     '/notes/:id',
-    { schema: { ...write, summary: 'Save a bookmark or note', body: NoteEdit } },
+    {
+      schema: {
+        summary: 'Save a bookmark or note',
+        params: z.object({ id: Uuid }),
+        body: NoteEdit,
+        response: NO_CONTENT,
+      },
+    },
     async ({ signIn, params, body }, reply) => {
       await requireEnrolment(db, signIn.studentId, body.courseId);
       await saveNote(db, signIn.studentId, params.id, body);
@@ -59,10 +64,10 @@ export function studyRoutes(app: App, { db }: Context): void {
   );
 
   app.post(
-    '/notes/:id/removal',
-    { schema: { ...write, summary: 'Remove a bookmark or note', body: NoteRemoval } },
-    async ({ signIn, params, body }, reply) => {
-      await removeNote(db, signIn.studentId, params.id, body.basedOn);
+    '/note-removals',
+    { schema: { summary: 'Remove a bookmark or note', body: NoteRemoval, response: NO_CONTENT } },
+    async ({ signIn, body }, reply) => {
+      await removeNote(db, signIn.studentId, body.basedOn);
       reply.code(204);
     }
   );

@@ -45,6 +45,11 @@ test.each([
   expect(await student.items('/assessments')).toEqual([]);
 });
 
+test('a misspelt field is refused, and does not wipe the grade', async () => {
+  const { id } = await assess({ grade: 2 });
+  await expect(assess({ id, Grade: 2 })).rejects.toThrow(/400 .*Grade/);
+});
+
 test('an assessment never changes its student', async () => {
   const { id } = await assess({ grade: 2 });
   const other = await campus.staff.addStudent();

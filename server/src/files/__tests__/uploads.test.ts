@@ -28,6 +28,7 @@ test.each([
   ['application/epub+zip', toEpub(HEART)],
   ['text/html', '<h1>Title</h1><p>Text</p>'],
   ['image/png', PNG],
+  ['application/pdf', `\r\n${pdfOf()}`],
 ])('%s is recognised by content, whatever its name', async (contentType, content) => {
   expect((await upload('file.doc', content)).body.contentType).toBe(contentType);
 });
@@ -49,6 +50,15 @@ test.each([
 
 test('a request with no form names the missing field', async () => {
   expect((await campus.backOffice.post('/files', {})).body.message).toMatch(/^file:/);
+});
+
+test('a form that stops short is refused', async () => {
+  const form =
+    '--part\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n%PDF-1.4';
+  const headers = { 'content-type': 'multipart/form-data; boundary=part' };
+  expect((await campus.backOffice.call('POST', '/files', Buffer.from(form), headers)).status).toBe(
+    400
+  );
 });
 
 test('SCAN.JPEG can be attached', async () => {

@@ -78,7 +78,7 @@ test('an edit that arrives again after a later one changes nothing', async () =>
 test('a note that was edited elsewhere survives its removal', async () => {
   const original = await write('Original');
   await write('Edited', [original]);
-  await student.post(`/notes/${noteId}/removal`, { basedOn: [original] });
+  await student.post('/note-removals', { basedOn: [original] });
   expect(await texts()).toEqual(['Edited']);
 });
 
