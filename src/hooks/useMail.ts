@@ -60,6 +60,7 @@ export function useFolder(
 
 export interface Conversation extends PagedReading<MessagePage> {
   envelope: Envelope | undefined;
+  isOnServer: boolean;
   messages: ShownMessage[];
 }
 
@@ -83,7 +84,8 @@ export function useConversation(threadId: string): Conversation {
     if (readUpTo) bestEffort(pending.add(readReceipt(threadId, readUpTo)));
   }, [pending, threadId, readUpTo]);
 
-  return { ...reading, envelope: thread ?? outgoing[0]?.thread, messages };
+  const isOnServer = thread !== undefined || outgoing.some(mail => mail.isThreadOnServer);
+  return { ...reading, envelope: thread ?? outgoing[0]?.thread, isOnServer, messages };
 }
 
 /** The tutor's name or the support team's, with the course if there is one. */

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 
 import { APP_ID, PUSH_CHANNEL, type PushTarget, type PushToken } from '@fernleaf/contract';
+import { request } from 'undici';
 import { z } from 'zod';
 
 import { inBatches } from './batches';
@@ -67,14 +68,17 @@ export function createPushRelay(url: string, timeoutMs: number): PushRelay {
   const endpoint = `${url.replace(/(\/api\/push)?\/?$/, '')}/api/push`;
   return {
     async send(pushes) {
-      const response = await fetch(endpoint, {
+      // Not `fetch`, whose garbage is collected late and on results day swells the server.
+      const response = await request(endpoint, {
         method: 'POST',
         headers: { 'content-type': 'application/json' },
         body: JSON.stringify({ notifications: pushes.flatMap(toNotifications) }),
-        signal: AbortSignal.timeout(timeoutMs),
+        headersTimeout: timeoutMs,
+        bodyTimeout: timeoutMs,
       });
-      const body = await response.text();
-      if (!response.ok) throw new Error(`The push relay answered ${response.status}`);
+      const body = await response.body.text();
+      if (response.statusCode !== 200)
+        throw new Error(`The push relay answered ${response.statusCode}`);
       const { logs } = RelayReply.parse(JSON.parse(body));
       return (logs ?? []).flatMap(({ token, error }) =>
         error ? [{ token, reason: error.replaceAll(token, '…'), kind: kindOf(error) }] : []

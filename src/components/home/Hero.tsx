@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 
 import { Button, Card, Column, Row, Text } from '@/components/ui';
 import { useContinueReading } from '@/hooks/useContinueReading';
@@ -61,9 +61,11 @@ function NextStep(): ReactNode {
 
 export function Hero(): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const student = useStudent().data;
   return (
-    <Card style={useStyles().hero}>
+    <Card style={styles.hero}>
+      <Image aria-hidden source={require('../../../assets/leaf.png')} style={styles.leaf} />
       <Column accessible role="heading">
         <Text color="onHeroSoft">{t(`home.${partOfDay(new Date().getHours())}`)}</Text>
         <Text variant="display" color="onHero">
@@ -78,5 +80,13 @@ export function Hero(): ReactNode {
 const useStyles = themed(colors =>
   StyleSheet.create({
     hero: { padding: space.xl, borderRadius: radius.hero, backgroundColor: colors.hero },
+    leaf: {
+      position: 'absolute',
+      top: space.lg,
+      right: space.lg,
+      width: 96,
+      height: 96,
+      opacity: 0.1,
+    },
   })
 );

@@ -33,7 +33,7 @@ function Messages({
           />
         )}
       />
-      <ReplyBar thread={envelope} isThreadOnServer={conversation.data !== undefined} />
+      <ReplyBar thread={envelope} isThreadOnServer={conversation.isOnServer} />
     </>
   );
 }
