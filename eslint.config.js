@@ -61,7 +61,11 @@ module.exports = defineConfig([
       ],
     },
   },
-  forbidImports(['server/**', 'contract/**'], ['@/*'], 'The server never imports the app.'),
+  forbidImports(
+    ['server/**', 'contract/**'],
+    ['@/*', '**/src/**'],
+    'The server never imports the app.'
+  ),
   forbidImports(['src/**'], serverSide, 'The app takes only types and rules from the contract.'),
   forbidImports(
     ['src/hooks/**'],

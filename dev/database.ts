@@ -2,8 +2,7 @@ import { userInfo } from 'node:os';
 
 import pg from 'pg';
 
-import { connectOrExplain } from '../server/src/database/migrate';
-import { createPool } from '../server/src/database/pool';
+import { connectOrExplain, createPool } from '../server/src/database/pool';
 import { codeOf } from '../server/src/error-code';
 import { StartupError } from '../server/src/startup-error';
 

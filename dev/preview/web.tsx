@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Web, WebPageProps } from '@/device/web';
 
 function WebPage({ url, onNavigate }: WebPageProps): ReactNode {
-  const onLoad = (): void => onNavigate({ url, canGoBack: false, loading: false });
+  const onLoad = (): void => onNavigate({ canGoBack: false, loading: false });
   return <iframe title="Web campus" src={url} onLoad={onLoad} style={{ flex: 1, border: 0 }} />;
 }
 

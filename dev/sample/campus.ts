@@ -8,8 +8,9 @@ import type { BackOffice } from '../institution/back-office-client';
 import { parseManuscript, toEpub, toHtml } from './booklet-files';
 import { toPdf } from './booklet-pdf';
 import { SAMPLE_COURSES, type SampleCourse } from './courses';
-import { SAMPLE_FAQ, SAMPLE_MAIL, SAMPLE_NEWS } from './editorial';
+import { SAMPLE_FAQ, SAMPLE_NEWS } from './editorial';
 import { SAMPLE_STUDENTS } from './logins';
+import { SAMPLE_MAIL } from './mail';
 
 const ENROLLED_STUDENT = 'mara';
 const DAYS_TO_GRADE = 7;

@@ -9,7 +9,7 @@ export interface WebPageProps {
   url: string;
   /** Asked before each navigation of the top frame, new windows included. False stops it. */
   shouldLoad(url: string): boolean;
-  onNavigate(state: { url: string; canGoBack: boolean; loading: boolean }): void;
+  onNavigate(state: { canGoBack: boolean; loading: boolean }): void;
   /** The top frame could not be loaded, or came with an error status. */
   onError(failure: { url: string; status: number | null }): void;
   /** The system ended the page's process; the view must be mounted anew. */

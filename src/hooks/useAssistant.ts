@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { uniqueById } from '@/lib/collections';
@@ -23,6 +24,7 @@ export interface Assistant {
 }
 
 export function useAssistant(courseId: string): Assistant {
+  const { t } = useTranslation();
   const { api, cache, drafts, timing } = useStudentScope();
   const resource = historyOf(courseId);
   const history = usePagedResource(resource, 'oldest-first');
@@ -49,7 +51,9 @@ export function useAssistant(courseId: string): Assistant {
       setText('');
       // A source may be a booklet that was published since the course was opened.
       void cache.refresh(modulesOf(courseId));
-      AccessibilityInfo.announceForAccessibility(answer.answer);
+      AccessibilityInfo.announceForAccessibility(
+        answer.sources.length > 0 ? answer.answer : t('assistant.noAnswer')
+      );
     } catch (error) {
       setFailed({ id: question.id, problem: isRefusal(error, 429) ? 'limit' : failureOf(error) });
     }

@@ -5,8 +5,8 @@ import { type BookletFile, filesOf, keyOf, preferring } from '@/lib/booklets';
 import { useCatalogue } from './useCourses';
 import { useBulkMustWait } from './useDownloads';
 import { usePreference } from './usePreference';
+import { useStoring } from './useStoring';
 import { useStudentScope } from './useStudentScope';
-import { useStoring } from './useToast';
 
 export interface BulkDownloads {
   missing: BookletFile[];
@@ -34,13 +34,16 @@ export function useBulkDownloads(courseId?: string): BulkDownloads {
     requests.has(keyOf(file)) && !problems.has(keyOf(file));
   const inBulk = files.filter(file => requests.get(keyOf(file))?.bulk);
 
+  function isOutdated(file: BookletFile): boolean {
+    const copy = installed.get(keyOf(file));
+    return copy !== undefined && copy.version < file.version;
+  }
+
   return {
     missing: booklets
       .filter(formats => !formats.some(file => installed.has(keyOf(file)) || isOnItsWay(file)))
       .flatMap(formats => preferring(format, formats) ?? []),
-    outdated: files.filter(
-      file => (installed.get(keyOf(file)) ?? file).version < file.version && !isOnItsWay(file)
-    ),
+    outdated: files.filter(file => isOutdated(file) && !isOnItsWay(file)),
     isWaitingForWifi: bulkMustWait && inBulk.some(isOnItsWay),
     isOutOfSpace: inBulk.some(file => problems.get(keyOf(file)) === 'no-space'),
     start: chosen => storing(downloads.startInBulk(chosen)),

@@ -14,8 +14,8 @@ import {
 import { COUNTERPARTS } from '@fernleaf/contract';
 
 import { useBusy } from './useBusy';
+import { useStoring } from './useStoring';
 import { useStudentScope } from './useStudentScope';
-import { useStoring } from './useToast';
 
 const DRAFT_KEY = 'compose';
 

@@ -7,8 +7,8 @@ import type { InstalledCopy } from '@/store/library.store';
 import { useCatalogue } from './useCourses';
 import { usePreference } from './usePreference';
 import { useRecords } from './useRecords';
+import { useStoring } from './useStoring';
 import { useStudentScope } from './useStudentScope';
-import { useStoring } from './useToast';
 
 export type DownloadState =
   'absent' | 'queued' | 'needs-wifi' | 'downloading' | 'done' | 'outdated' | 'failed';
@@ -18,7 +18,7 @@ export interface Download {
   percent: number;
   problem: DownloadProblem | undefined;
   /** Also true while an update is on its way or has failed. */
-  isReadable: boolean;
+  isOnPhone: boolean;
   start(): void;
   cancel(): void;
 }
@@ -52,7 +52,7 @@ export function useDownload(file: BookletFile): Download {
     state: stateNow(),
     percent: percent ?? 0,
     problem,
-    isReadable: copy !== undefined,
+    isOnPhone: copy !== undefined,
     start: () => storing(downloads.start(file)),
     cancel: () => storing(downloads.cancel(key)),
   };

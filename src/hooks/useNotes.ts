@@ -7,11 +7,12 @@ import { type List, MAX_NOTES_PER_COURSE, type Note } from '@fernleaf/contract';
 
 import { useRecords } from './useRecords';
 import { type Reading, useResource } from './useResource';
+import { useStoring } from './useStoring';
 import { useStudentScope } from './useStudentScope';
-import { useStoring } from './useToast';
 
 export interface Notes extends Reading<List<Note>> {
   notes: Note[];
+  isSynced(note: Note): boolean;
   /** Resolves with why it was not saved, or with null. */
   save(target: Note | NoteSpot, text: string | null): Promise<string | null>;
   remove(note: Note): void;
@@ -32,6 +33,7 @@ export function useNotes(courseId: string): Notes {
   return {
     ...reading,
     notes,
+    isSynced: note => synced?.items.includes(note) ?? false,
     async save(target, text) {
       const isFull = !('id' in target) && notes.length >= MAX_NOTES_PER_COURSE;
       if (isFull) return t('notes.full', { limit: MAX_NOTES_PER_COURSE });

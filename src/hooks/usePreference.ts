@@ -2,8 +2,8 @@ import { useStore } from 'zustand';
 
 import type { PreferenceValues } from '@/store/preferences.store';
 
+import { useStoring } from './useStoring';
 import { useStudentScope } from './useStudentScope';
-import { useStoring } from './useToast';
 
 export function usePreference<Name extends keyof PreferenceValues>(
   name: Name

@@ -56,9 +56,11 @@ export function useReadingPosition(file: BookletFile): PositionTracking {
   }
 
   const isNewer =
-    synced && (!own || (synced.deviceId !== deviceId && synced.updatedAt > own.updatedAt));
+    synced?.deviceId === deviceId
+      ? !own && !positions.get(key)
+      : synced && synced.updatedAt > (own?.updatedAt ?? '');
   const isWorthOffering =
-    isNewer && whereabouts && !isDismissed && !isEqual(synced.place, whereabouts.place);
+    synced && isNewer && whereabouts && !isDismissed && !isEqual(synced.place, whereabouts.place);
   return {
     savedPlace: own?.place ?? null,
     whereabouts,

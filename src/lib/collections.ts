@@ -22,8 +22,9 @@ export function groupedBy<T>(items: readonly T[], keyOf: (item: T) => string): M
 
 /** Keeps the first item of each id. */
 export function uniqueById<T extends { id: string }>(items: readonly T[]): T[] {
-  const seen = new Set<string>();
-  return items.filter(({ id }) => !seen.has(id) && seen.add(id));
+  const byId = new Map<string, T>();
+  for (const item of items) if (!byId.has(item.id)) byId.set(item.id, item);
+  return [...byId.values()];
 }
 
 export function sumOf<T>(items: readonly T[], amountOf: (item: T) => number): number {

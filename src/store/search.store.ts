@@ -46,12 +46,15 @@ export function startSearch(
 
   /** False while the text is still to come. */
   async function addText(index: SearchIndex, copy: InstalledCopy): Promise<boolean> {
-    const text = await fetchText(api, copy, timing.bookletTextTimeout).catch(failureOf);
-    if (typeof text === 'string') return text === 'gone';
-    if (text.sha256 !== copy.sha256) withoutText.add(copy.sha256);
-    else if (text.status === 'pending') return false;
-    else await index.add(keyOf(copy), copy.sha256, text.items);
-    return true;
+    try {
+      const { sha256, status, items } = await fetchText(api, copy, timing.bookletTextTimeout);
+      if (status === 'pending') return false;
+      if (sha256 === copy.sha256) await index.add(keyOf(copy), sha256, items);
+      else withoutText.add(copy.sha256);
+      return true;
+    } catch (error) {
+      return failureOf(error) === 'gone';
+    }
   }
 
   async function catchUp(): Promise<void> {

@@ -7,7 +7,7 @@ import type { Resource } from '@/services/resource';
 import { me } from '@/services/student.service';
 import type { LiveEvent } from '@fernleaf/contract';
 
-import { type Cache, reloadAll } from './cache.store';
+import { type Cache, entryOf } from './cache.store';
 import { createFetchAhead } from './fetch-ahead';
 import type { StudentCore } from './student-core';
 
@@ -36,9 +36,9 @@ export function startSync(core: StudentCore, live: Live): void {
   const retrying = chore(async () => {
     if (!connection.store.getState().online) return;
     for (const resource of [...missed.values()]) {
-      await reloadAll(cache, [resource]);
-      missed.delete(resource.path);
+      if (await cache.reload(resource)) missed.delete(resource.path);
     }
+    if (missed.size > 0) throw new Error('Some changes are still unread');
   });
 
   async function reload(resource: Resource<unknown>): Promise<void> {
@@ -78,6 +78,13 @@ export function startSync(core: StudentCore, live: Live): void {
   const polling = setInterval(pollGrades, timing.pollInterval);
   onAbort(signal, () => clearInterval(polling));
   onAbort(signal, live.stop);
+  onAbort(
+    signal,
+    cache.store.subscribe((now, before) => {
+      if (entryOf(now.entries, courses)?.data !== entryOf(before.entries, courses)?.data)
+        ahead.nudge();
+    })
+  );
   onAbort(signal, live.onEvent(apply));
   onAbort(signal, connection.onReturn(catchUp));
   onAbort(signal, connection.store.subscribe(closeInBackground));

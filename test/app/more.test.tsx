@@ -108,13 +108,20 @@ describe('the FAQ, offline', () => {
 describe('news', () => {
   const post = fields => staff.postNews({ title: `News ${randomUUID()}`, ...fields });
 
-  test('that arrived live reads offline, and opens only safe links', async () => {
+  test('that was listed reads offline', async () => {
+    await tapThrough('More', 'News');
+    const { title } = await post();
+    await see(title);
+    phone.setNetwork('none');
+    await tap(title);
+    expect(await see('until ten')).toBeVisible();
+  });
+
+  test('opens only safe links', async () => {
     await tapThrough('More', 'News');
     const { title } = await post({
       bodyMarkdown: '[Call](tel:123) or [read on](https://example.org/)',
     });
-    await see(title);
-    phone.setNetwork('none');
     await tapThrough(title, 'Call', 'read on');
     expect(phone.outside).toEqual(['https://example.org/']);
   });
@@ -168,7 +175,7 @@ describe('notification settings', () => {
     expect(phone.outside).toEqual(['settings']);
   });
 
-  test('keep quiet hours of any span, which follow the student into another time zone', async () => {
+  test('keep quiet hours of any span', async () => {
     await tapThrough(
       'Quiet hours',
       'From 22:00 until 07:00',
@@ -177,9 +184,14 @@ describe('notification settings', () => {
       'Save'
     );
     await waitFor(() => expect(saves()).toBe(2));
+    expect(await see('From 23:00 until 06:45')).toBeVisible();
+  });
+
+  test('move quiet hours along into another time zone', async () => {
+    await tap('Quiet hours');
+    await waitFor(() => expect(saves()).toBe(1));
     await openOnAnotherPhone({ timeZone: 'America/New_York' });
-    await see('America/New York');
-    expect(screen.getByText('From 23:00 until 06:45')).toBeVisible();
+    expect(await see('America/New York')).toBeVisible();
   });
 });
 

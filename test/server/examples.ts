@@ -44,6 +44,9 @@ export async function createExamples(campus) {
   };
   const reply = { id: randomUUID(), body: 'Thanks', attachment: null };
   const bodies = {
+    '/auth/web-link': {},
+    '/attachments': {},
+    '/back-office/files': {},
     '/auth/token': { code: 'a', codeVerifier: 'b', nonce: 'c', redirectUri: APP_REDIRECT_URI },
     '/auth/refresh': { refreshToken: 'unknown' },
     '/auth/logout': { refreshToken: 'unknown' },
@@ -80,6 +83,10 @@ export async function createExamples(campus) {
     },
   };
 
+  await student.put('/positions', bodies['/positions']);
+  await student.put(`/notes/${records.notes.id}`, bodies['/notes/:id']);
+  await student.post(`/courses/${course.id}/assistant`, bodies['/courses/:id/assistant']);
+
   function exampleFor({ method, url }) {
     const record = records[url.replace('/back-office', '').split('/')[1]];
     const params = {
@@ -91,11 +98,12 @@ export async function createExamples(campus) {
     };
     const body = ['GET', 'HEAD', 'DELETE'].includes(method)
       ? undefined
-      : (bodies[url] ?? record ?? {});
+      : (bodies[url] ?? record ?? null);
+    if (body === null) throw new Error(`Add an example body for ${method} ${url}`);
     return { params, body };
   }
 
-  return { student, exampleFor };
+  return { student, course, exampleFor };
 }
 
 export function pathOf(url, params) {

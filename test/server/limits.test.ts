@@ -1,6 +1,7 @@
 import { MB } from '@fernleaf/contract';
 import { expect, test } from 'vitest';
 
+import { createClient } from '../support/client';
 import { sharedCampus } from '../support/shared-campus';
 
 const campus = sharedCampus(() => ({ environment: { STUDENT_CALLS_PER_MINUTE: '5' } }));
@@ -27,6 +28,15 @@ test('the assistant never answers 429 for the rate limit', async () => {
   expect((await student.post(`/courses/${course.id}/assistant`, { text: 'Why?' })).status).toBe(
     200
   );
+});
+
+test.each([
+  ['ADDRESS_CALLS_PER_MINUTE', '/auth/config'],
+  ['INSTITUTION_CALLS_PER_MINUTE', '/back-office/threads'],
+])('%s limits %s', async (setting, path) => {
+  const { url, settings } = await campus.addServer({ [setting]: '1' });
+  const client = createClient(url, settings.BACK_OFFICE_KEY);
+  expect([(await client.get(path)).status, (await client.get(path)).status]).toEqual([200, 429]);
 });
 
 test('a body over 1 MB is refused', async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtemp } from 'node:fs/promises';
 
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -7,6 +8,8 @@ import { QUICK_TIMING } from '../support/campus';
 import { createClient } from '../support/client';
 import { PNG } from '../support/files';
 import { jobsDone, sharedCampus } from '../support/shared-campus';
+
+vi.mock('node:fs/promises', { spy: true });
 
 const fileStore = {
   put: vi.fn(async () => {}),
@@ -65,21 +68,32 @@ test('cut database connections lose and double no mail, grade or push', async ()
     .toEqual(new Set(ids));
 });
 
-test('while the sign-in service is down, sign-in says so and nobody is signed out', async () => {
+async function withoutSignInService() {
   const server = await campus.addServer({ OIDC_ISSUER: 'http://127.0.0.1:1/oidc' });
   onTestFinished(() => server.app.close());
-  const { refreshToken } = await campus.newStudent();
-  expect((await createClient(server.url).get('/auth/config')).body.message).toContain(
-    'sign-in service'
-  );
-  expect((await createClient(server.url).post('/auth/refresh', { refreshToken })).status).toBe(200);
+  return createClient(server.url);
+}
+
+test('while the sign-in service is down, signing in says so', async () => {
+  const client = await withoutSignInService();
+  expect((await client.get('/auth/config')).body.message).toContain('sign-in service');
 });
 
-test.each(['ECONNREFUSED', 'ENOSPC'])(
+test('while the sign-in service is down, nobody is signed out', async () => {
+  const client = await withoutSignInService();
+  const { refreshToken } = await campus.newStudent();
+  expect((await client.post('/auth/refresh', { refreshToken })).status).toBe(200);
+});
+
+test.each([
+  ['a file store that is down', fileStore.put, 'ECONNREFUSED'],
+  ['a full file store', fileStore.put, 'ENOSPC'],
+  ['a full temporary folder', mkdtemp, 'ENOSPC'],
+])(
   'an upload that meets %s is not acknowledged, and succeeds later',
-  async code => {
+  async (_fault, step, code) => {
     const student = await campus.newStudent();
-    fileStore.put.mockRejectedValueOnce(Object.assign(new Error(code), { code }));
+    step.mockRejectedValueOnce(Object.assign(new Error(code), { code }));
     const first = await student.upload('/attachments', 'scan.png', PNG);
     const second = await student.upload('/attachments', 'scan.png', PNG);
 

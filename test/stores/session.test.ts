@@ -47,9 +47,15 @@ test('calls that are refused together share one refresh', async () => {
 
 test('a reply that is under way at sign-out does not land', async () => {
   await campus.staff.addCourse(app.student);
+  const { connection } = app.phone;
+  connection.fail(/GET \/courses$/, 'delay');
+  connection.replies.length = 0;
   const reading = readCourses();
+  await expect.poll(() => connection.replies.map(({ line }) => line)).toContain('GET /courses');
+
   await app.session().signOut({ keepDownloads: true });
   await reading;
+
   expect(app.phone.device.storage.dump()).not.toContain('Anatomy');
 });
 

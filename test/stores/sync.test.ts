@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
-import { assessments, courses } from '@/services/courses.service';
+import { assessments, courses, modulesOf } from '@/services/courses.service';
 import { readReceipt } from '@/services/mail.service';
 
 import { startHeadlessApp } from '../support/headless-app';
@@ -25,6 +25,12 @@ test('a grade whose first read fails still arrives', async () => {
   app.phone.connection.fail(/GET \/assessments/, 'refusal', 2);
   await campus.staff.assess(app.student, course, { grade: 2 });
   await expect.poll(() => app.scope().cache.get(assessments).items).toHaveLength(1);
+});
+
+test('a course that appears while the app is open has its modules fetched ahead', async () => {
+  const course = await campus.staff.addCourse(app.student);
+  await app.scope().cache.reload(courses);
+  await expect.poll(() => app.scope().cache.get(modulesOf(course.id))?.items).toHaveLength(1);
 });
 
 test('one broken route does not make the app offline', async () => {

@@ -36,7 +36,7 @@ export async function startCampus({ environment = {}, parts = {}, previewPort = 
   const logs = [];
   const servers = [];
 
-  async function addServer(ownEnvironment = {}) {
+  async function addServer(ownEnvironment = {}, ownParts = {}) {
     const settings = readDevSettings({
       ...devEnvironment(institution.url),
       DATABASE_URL,
@@ -57,6 +57,7 @@ export async function startCampus({ environment = {}, parts = {}, previewPort = 
       logStream,
       extend,
       ...parts,
+      ...ownParts,
     });
     servers.push(app);
     settings.PUBLIC_URL = await app.listen({ host: '127.0.0.1', port: 0 });

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, request as forward } from 'node:http';
 import { connect } from 'node:net';
 import { buffer } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 /** What each fault does to a request. `ask` passes it on and resolves with the real reply. */
 const FAULTS = {
@@ -9,6 +10,7 @@ const FAULTS = {
     const { status, headers, body } = await ask();
     response.writeHead(status, headers).end(body);
   },
+  delay: (ask, response) => FAULTS.none(() => ask().then(reply => sleep(300, reply)), response),
   unreachable: (_ask, response) => response.destroy(),
   silence: () => {},
   refusal: (_ask, response) => response.writeHead(503).end(),

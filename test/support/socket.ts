@@ -12,8 +12,8 @@ export async function openSocket(serverUrl, options?) {
 }
 
 /** A signed-in socket, whose `events` are all that came after `ready`. */
-export async function listenAs(student, serverUrl, options?) {
-  const socket = await openSocket(serverUrl, options);
+export async function listenAs(student, serverUrl) {
+  const socket = await openSocket(serverUrl);
   socket.send(JSON.stringify({ type: 'auth', token: student.accessToken }));
   await once(socket, 'message');
   const events = [];

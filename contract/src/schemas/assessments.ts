@@ -1,17 +1,23 @@
 import { z } from 'zod';
 
 import { MAX_GRADE, MAX_STAFF_TEXT_LENGTH, MIN_GRADE } from '../limits';
+import { findTextProblem } from '../rules/text';
 
 import { Count, Id, orNull, StorableString, Timestamp, Title } from './common';
 
-export const AssessmentStatus = z.enum(['open', 'submitted', 'graded']);
-export type AssessmentStatus = z.infer<typeof AssessmentStatus>;
+const AssessmentStatus = z.enum(['open', 'submitted', 'graded']);
 
 const Grade = z
   .number('must be a number from 1.0 to 6.0')
   .min(MIN_GRADE)
   .max(MAX_GRADE)
   .multipleOf(0.01, 'must have at most two decimal places');
+
+/** Back offices send an empty comment as often as none. */
+const Comment = StorableString.trim().refine(
+  text => findTextProblem(text, MAX_STAFF_TEXT_LENGTH) !== 'too-long',
+  `must have at most ${MAX_STAFF_TEXT_LENGTH} characters`
+);
 
 const fields = {
   courseId: Id,
@@ -22,7 +28,7 @@ const fields = {
   grade: orNull(Grade),
   points: orNull(Count),
   maxPoints: orNull(Count),
-  comment: orNull(StorableString.trim().max(MAX_STAFF_TEXT_LENGTH)),
+  comment: orNull(Comment),
   gradedAt: orNull(Timestamp),
 };
 

@@ -31,13 +31,12 @@ export const QuietHours = z
   .refine(({ start, end }) => start !== end, { path: ['end'], error: 'must differ from start' });
 export type QuietHours = z.infer<typeof QuietHours>;
 
-export const NotificationSettings = z.object({
+const NotificationSettings = z.object({
   notifyMail: z.boolean(),
   notifyGrades: z.boolean(),
   notifyNews: z.boolean(),
   quietHours: QuietHours.nullable(),
 });
-export type NotificationSettings = z.infer<typeof NotificationSettings>;
 
 export const SettingsChange = NotificationSettings.partial();
 export type SettingsChange = z.infer<typeof SettingsChange>;

@@ -1,8 +1,6 @@
 import { Logger, runMigrations } from 'graphile-worker';
 import { Kysely, type Migration, Migrator, PostgresDialect } from 'kysely';
-import type pg from 'pg';
 
-import { codeOf } from '../error-code';
 import { StartupError } from '../startup-error';
 
 import * as people from './migrations/001-people';
@@ -10,7 +8,7 @@ import * as courses from './migrations/002-courses';
 import * as mail from './migrations/003-mail';
 import * as editorial from './migrations/004-editorial';
 import * as study from './migrations/005-study';
-import { createPool } from './pool';
+import { connectOrExplain, createPool } from './pool';
 
 /** A released migration never changes: add the next one. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -20,17 +18,6 @@ const MIGRATIONS: Record<string, Migration> = {
   '004-editorial': editorial,
   '005-study': study,
 };
-
-export async function connectOrExplain(pool: pg.Pool): Promise<pg.PoolClient> {
-  try {
-    return await pool.connect();
-  } catch (error) {
-    const reason = (error instanceof Error && error.message) || codeOf(error);
-    throw new StartupError(
-      `Cannot reach the PostgreSQL database (${reason}); start it, or set DATABASE_URL to postgres://user:password@host:5432/database.`
-    );
-  }
-}
 
 export async function migrate(url: string): Promise<void> {
   const pool = createPool({ connectionString: url });

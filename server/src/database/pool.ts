@@ -1,5 +1,8 @@
 import pg from 'pg';
 
+import { codeOf } from '../error-code';
+import { StartupError } from '../startup-error';
+
 export const CONNECT_TIMEOUT_MS = 5_000;
 
 /** After a failover, a connection can go silent without ever failing, and would be held for good. */
@@ -24,4 +27,15 @@ export function createPool(config: pg.PoolConfig, limitMs?: number): pg.Pool {
   pool.on('connect', client => client.on('error', () => {}));
   if (limitMs) endOverdueConnections(pool, limitMs);
   return pool;
+}
+
+export async function connectOrExplain(pool: pg.Pool): Promise<pg.PoolClient> {
+  try {
+    return await pool.connect();
+  } catch (error) {
+    const reason = (error instanceof Error && error.message) || codeOf(error);
+    throw new StartupError(
+      `Cannot reach the PostgreSQL database (${reason}); start it, or set DATABASE_URL to postgres://user:password@host:5432/database.`
+    );
+  }
 }

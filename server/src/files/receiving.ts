@@ -13,7 +13,6 @@ import { withScratchFile } from './scratch';
 export interface ReceivedFile {
   path: string;
   fileName: string;
-  sizeBytes: number;
   /** Judged by content. Undefined for text. */
   contentType: string | undefined;
 }
@@ -30,7 +29,7 @@ async function streamToDisk(
   request: FastifyRequest,
   path: string,
   maxBytes: number
-): Promise<{ fileName: string; sizeBytes: number }> {
+): Promise<{ fileName: string }> {
   const overLimit = tooLarge('file', `is too large; the limit is ${maxBytes / MB} MB`);
   if (Number(request.headers['content-length']) > maxBytes + MULTIPART_OVERHEAD_BYTES)
     throw overLimit;
@@ -46,7 +45,7 @@ async function streamToDisk(
   await pipeline(part.file, target);
   if (target.bytesWritten > maxBytes) throw overLimit;
   if (target.bytesWritten === 0) throw invalid('file', 'is empty');
-  return { fileName: part.filename ?? '', sizeBytes: target.bytesWritten };
+  return { fileName: part.filename ?? '' };
 }
 
 async function contentTypeOf(path: string): Promise<string | undefined> {
@@ -68,14 +67,13 @@ export function receiveFile<T>(
   keep: (file: ReceivedFile) => Promise<T>
 ): Promise<T> {
   return withScratchFile(async path => {
-    const { fileName, sizeBytes } = await streamToDisk(request, path, maxBytes)
+    const { fileName } = await streamToDisk(request, path, maxBytes)
       .catch(explainFailure)
       // Many clients read the reply only once they have sent everything.
       .finally(() => request.raw.unpipe().resume());
     return keep({
       path,
       fileName: tidyFileName(request.query.fileName ?? fileName),
-      sizeBytes,
       contentType: await contentTypeOf(path),
     });
   });

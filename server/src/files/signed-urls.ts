@@ -1,13 +1,15 @@
 import { isSameSecret, sign } from '../auth/secrets';
 import type { Settings } from '../settings';
 
+type Signing = Pick<Settings, 'TOKEN_SECRET' | 'PUBLIC_URL'>;
+
 const VALID_FOR_MS = 5 * 60_000;
 
-function signatureOf(settings: Settings, objectKey: string, expires: string): string {
+function signatureOf(settings: Signing, objectKey: string, expires: string): string {
   return sign(settings.TOKEN_SECRET, 'file', `${objectKey}\n${expires}`);
 }
 
-export function signedUrlOf(settings: Settings, objectKey: string, now = Date.now()): string {
+export function signedUrlOf(settings: Signing, objectKey: string, now = Date.now()): string {
   const expires = String(now + VALID_FOR_MS);
   const query = new URLSearchParams({
     expires,
@@ -17,7 +19,7 @@ export function signedUrlOf(settings: Settings, objectKey: string, now = Date.no
 }
 
 export function isValidlySigned(
-  settings: Settings,
+  settings: Signing,
   objectKey: string,
   { expires, signature }: { expires: string; signature: string }
 ): boolean {

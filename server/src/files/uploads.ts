@@ -7,8 +7,6 @@ import {
   BOOKLET_TYPES,
   type FileRef,
   isAttachmentType,
-  MAX_HTML_BOOKLET_BYTES,
-  MB,
   type StaffUpload,
 } from '@fernleaf/contract';
 
@@ -69,9 +67,6 @@ export function storeAttachment(
 }
 
 function storeHtml(context: Context, file: ReceivedFile): Promise<StaffUpload | null> {
-  if (file.sizeBytes > MAX_HTML_BOOKLET_BYTES) {
-    throw tooLarge('file', `is too large; the limit for HTML is ${MAX_HTML_BOOKLET_BYTES / MB} MB`);
-  }
   return withScratchFile(async path => {
     const report = await context.bookletParser.prepareHtml(file.path, path).catch(error => {
       throw error instanceof ParserLimitError ? tooLarge('file', error.message) : error;

@@ -14,11 +14,11 @@ import { signedUrlOf } from '../files/signed-urls';
 import { invalid, notFound } from '../http/refusals';
 
 import { findMessage } from './messages';
-import { getThread, type Reader } from './threads';
+import { getThread, type Party } from './threads';
 
 export async function resolveAttachment(
   db: Database,
-  sender: Reader,
+  sender: Party,
   { objectKey }: FileRefInput
 ): Promise<FileRef> {
   const file = await getOwnUpload(db, sender, 'attachment', objectKey);
@@ -33,10 +33,10 @@ export async function resolveAttachment(
 
 export async function getAttachmentUrl(
   { db, settings }: Context,
-  reader: Reader,
+  party: Party,
   { id, messageId }: { id: string; messageId: string }
 ): Promise<SignedUrl> {
-  const thread = await getThread(db, reader, id);
+  const thread = await getThread(db, party, id);
   const message = await findMessage(db, thread.id, messageId);
   if (!message?.attachment) throw notFound('attachment');
   return { url: signedUrlOf(settings, message.attachment.objectKey) };

@@ -10,7 +10,7 @@ import { FILE_REF } from '../files/queries';
 import { readPositionCursor, toPage } from '../http/paging';
 import { notFound } from '../http/refusals';
 
-import { type Reader, THREAD, visibleTo } from './threads';
+import { type Party, THREAD, visibleTo } from './threads';
 
 const PAGE_SIZE = 30;
 
@@ -45,13 +45,13 @@ export function findMessage(
 
 type ThreadRow = { thread: MailThread | null; messages: MailMessage[] };
 
-const selectThread = compileOnce<[Reader, string, number], ThreadRow>(
-  (db, reader, threadId, position) => {
+const selectThread = compileOnce<[Party, string, number], ThreadRow>(
+  (db, party, threadId, position) => {
     const thread = db
       .selectFrom('threads')
       .select(THREAD)
       .where('id', '=', threadId)
-      .where(visibleTo(reader));
+      .where(visibleTo(party));
     const messages = selectMessages(db, threadId)
       .where('position', '<', sql<number>`${position}::bigint`)
       .orderBy('position', 'desc')
@@ -65,11 +65,11 @@ const selectThread = compileOnce<[Reader, string, number], ThreadRow>(
 
 export async function listMessages(
   db: Database,
-  reader: Reader,
+  party: Party,
   threadId: string,
   cursor: string | undefined
 ): Promise<MessagePage> {
-  const [row] = await selectThread(db, reader, threadId, readPositionCursor(cursor));
+  const [row] = await selectThread(db, party, threadId, readPositionCursor(cursor));
   if (!row?.thread) throw notFound('thread');
   const { items, nextCursor } = toPage(row.messages, PAGE_SIZE, ({ position }) => position);
   return { thread: row.thread, items: items.reverse(), nextCursor };

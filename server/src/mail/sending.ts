@@ -10,14 +10,14 @@ import { pushToStudent } from '../push/queueing';
 
 import { resolveAttachment } from './attachments';
 import { findMessage } from './messages';
-import { ensureThread, getThread, type Reader, visibleTo } from './threads';
+import { ensureThread, getThread, type Party, visibleTo } from './threads';
 
 const PREVIEW_LENGTH = 100;
 
 /** Adds the message to its thread, unless it is there already. */
 async function append(
   db: Database,
-  sender: Reader,
+  sender: Party,
   threadId: string,
   { id, body, attachment: reference }: NewMessage
 ): Promise<{ message: MailMessage; isNew: boolean }> {

@@ -35,7 +35,7 @@ function selectPage(
     .limit(sql.lit(PAGE_SIZE + 1));
 }
 
-function pageOf(rows: MailThread[]): Page<MailThread> {
+function toThreadPage(rows: MailThread[]): Page<MailThread> {
   return toPage(rows, PAGE_SIZE, ({ lastMessageAt, id }) => [lastMessageAt, id]);
 }
 
@@ -44,7 +44,7 @@ export async function listAllThreads(
   selection: Selection,
   cursor?: string
 ): Promise<Page<MailThread>> {
-  return pageOf(await selectPage(db, selection, readTimeCursor(cursor)).execute());
+  return toThreadPage(await selectPage(db, selection, readTimeCursor(cursor)).execute());
 }
 
 type FolderRow = { threads: MailThread[]; unreadMail: number };
@@ -73,5 +73,5 @@ export async function listFolder(
   { folder, cursor }: { folder?: MailFolder; cursor?: string }
 ): Promise<ThreadPage> {
   const [row] = await FOLDERS[folder ?? 'all'](db, studentId, ...readTimeCursor(cursor));
-  return { ...pageOf(row?.threads ?? []), unreadTotal: row?.unreadMail ?? 0 };
+  return { ...toThreadPage(row?.threads ?? []), unreadTotal: row?.unreadMail ?? 0 };
 }

@@ -19,18 +19,18 @@ export const THREAD = [
 ] as const;
 
 /** A student's id, or BACK_OFFICE, which may see every thread. */
-export type Reader = string | typeof BACK_OFFICE;
+export type Party = string | typeof BACK_OFFICE;
 
-export function visibleTo(reader: Reader | RawBuilder<Reader>): RawBuilder<boolean> {
-  return sql`(${reader}::text is null or "studentId" = ${reader})`;
+export function visibleTo(party: Party | RawBuilder<Party>): RawBuilder<boolean> {
+  return sql`(${party}::text is null or "studentId" = ${party})`;
 }
 
-export function getThread(db: Database, reader: Reader, id: string): Promise<MailThread> {
+export function getThread(db: Database, party: Party, id: string): Promise<MailThread> {
   return db
     .selectFrom('threads')
     .select(THREAD)
     .where('id', '=', id)
-    .where(visibleTo(reader))
+    .where(visibleTo(party))
     .executeTakeFirstOrThrow(() => notFound('thread'));
 }
 

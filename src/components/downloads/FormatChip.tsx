@@ -28,11 +28,11 @@ export function FormatChip({ file }: { file: BookletFile }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { system } = useRuntime().device;
-  const { state, percent, isReadable, start } = useDownload(file);
+  const { state, percent, isOnPhone, start } = useDownload(file);
   const [isDeleting, setDeleting] = useState(false);
   const format = file.format.toUpperCase();
   const size = useFormats().size(file.sizeBytes);
-  const { ink, ground } = TONES[isReadable ? 'solid' : 'neutral'];
+  const { ink, ground } = TONES[isOnPhone ? 'solid' : 'neutral'];
 
   function askToDelete(): void {
     system.buzz();
@@ -49,9 +49,9 @@ export function FormatChip({ file }: { file: BookletFile }): ReactNode {
           state: t(`downloads.state.${state}`, { percent }),
         })}
         onPress={
-          isReadable ? () => router.navigate(routes.reader(file.bookletId, file.format)) : start
+          isOnPhone ? () => router.navigate(routes.reader(file.bookletId, file.format)) : start
         }
-        onLongPress={isReadable ? askToDelete : undefined}
+        onLongPress={isOnPhone ? askToDelete : undefined}
         style={[styles.chip, { backgroundColor: colors[ground] }]}
       >
         <Row gap="xs">

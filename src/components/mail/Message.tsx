@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Bubble, Column, ConfirmSheet, type IconName, Notice, Row, Text } from '@/components/ui';
 import { useFormats } from '@/hooks/useFormats';
+import { useStoring } from '@/hooks/useStoring';
 import { useStudentScope } from '@/hooks/useStudentScope';
-import { useStoring } from '@/hooks/useToast';
 import type { ShownMessage } from '@/store/mail-views';
 
 import { AttachmentLink } from './AttachmentLink';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { InputBar } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useTextDraft } from '@/hooks/useDraft';
+import { useStoring } from '@/hooks/useStoring';
 import { useStudentScope } from '@/hooks/useStudentScope';
-import { useStoring } from '@/hooks/useToast';
 import type { Letter } from '@/store/outgoing-mail';
 import { MAX_BODY_LENGTH } from '@fernleaf/contract';
 

@@ -37,6 +37,7 @@ export function CourseNotes({ course }: { course: Course }): ReactNode {
         <NoteCard
           note={item}
           booklet={booklets.get(item.bookletId)?.booklet}
+          isSynced={reading.isSynced(item)}
           onRemove={() => reading.remove(item)}
         />
       )}

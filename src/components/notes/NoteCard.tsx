@@ -23,10 +23,11 @@ interface Props {
   note: Note;
   /** Undefined if it has been deleted or is hidden. */
   booklet: Booklet | undefined;
+  isSynced: boolean;
   onRemove(): void;
 }
 
-export function NoteCard({ note, booklet, onRemove }: Props): ReactNode {
+export function NoteCard({ note, booklet, isSynced, onRemove }: Props): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
   const labelOf = usePlaceLabel();
@@ -48,6 +49,7 @@ export function NoteCard({ note, booklet, onRemove }: Props): ReactNode {
           <Text variant="caption" color="textMuted">
             {formats.date(note.updatedAt)}
           </Text>
+          {!isSynced && <Badge icon="time" label={t('notes.notSynced')} />}
           {!booklet && <Badge label={t('notes.bookletGone')} />}
           {booklet && booklet.version > note.bookletVersion && (
             <Badge tone="warning" label={t('notes.earlierVersion')} />

@@ -30,7 +30,8 @@ export function NoteSheet({ target: latest, onClose }: Props): ReactNode {
       text: (isEdit && latest.text) || '',
     }
   );
-  const setText = (typed: string): void => setDraft({ target, text: typed });
+  const setText = (typed: string): void =>
+    setDraft({ target: typed || isEdit ? target : latest, text: typed });
   const { save } = useNotes(target.courseId);
   const [error, setError] = useState<string | null>(null);
   const [isSaving, whileSaving] = useBusy();

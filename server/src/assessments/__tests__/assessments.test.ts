@@ -48,6 +48,7 @@ test.each([
 test('a misspelt field is refused, and does not wipe the grade', async () => {
   const { id } = await assess({ grade: 2 });
   await expect(assess({ id, Grade: 2 })).rejects.toThrow(/400 .*Grade/);
+  expect(await student.items('/assessments')).toMatchObject([{ grade: 2 }]);
 });
 
 test('an assessment never changes its student', async () => {

@@ -1,24 +1,24 @@
 import { SOCKET_UNAUTHORIZED } from '@fernleaf/contract';
 import { sql } from 'kysely';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
 
 import { QUICK_TIMING } from '../../../../test/support/campus';
 import { sharedCampus } from '../../../../test/support/shared-campus';
 import { listenAs, openSocket } from '../../../../test/support/socket';
 
-const timing = {
-  ...QUICK_TIMING,
-  socketAuthDeadline: 700,
-  socketPingInterval: 700,
-  listenRetryDelay: 700,
-};
-const campus = sharedCampus(() => ({ parts: { timing } }));
+const campus = sharedCampus();
 let student, course;
 
 beforeEach(async () => {
   student = await campus.newStudent();
   course = await campus.staff.addCourse(student);
 });
+
+async function addImpatientServer(timing) {
+  const server = await campus.addServer({}, { timing: { ...QUICK_TIMING, ...timing } });
+  onTestFinished(() => server.app.close());
+  return server;
+}
 
 function cutListenConnections() {
   return sql`
@@ -63,11 +63,13 @@ test('a wrong token closes the socket', async () => {
 });
 
 test('a socket that sends no token is closed', async () => {
-  expect(await (await openSocket(campus.url)).closeCode).toBe(SOCKET_UNAUTHORIZED);
+  const { url } = await addImpatientServer({ socketAuthDeadline: 100 });
+  expect(await (await openSocket(url)).closeCode).toBe(SOCKET_UNAUTHORIZED);
 });
 
 test('a socket that has gone silent is dropped', async () => {
-  const socket = await listenAs(student, campus.url, { autoPong: false });
+  const { url } = await addImpatientServer({ socketPingInterval: 100 });
+  const socket = await openSocket(url, { autoPong: false });
   expect(await socket.closeCode).toBe(1006);
 });
 
@@ -91,11 +93,11 @@ test('a socket closes when its sign-in ends', async () => {
   expect(await socket.closeCode).toBe(SOCKET_UNAUTHORIZED);
 });
 
-test('a server that lost its LISTEN connection catches up only those who missed something', async () => {
+test('a server that lost its LISTEN connection catches up only those who may have missed something', async () => {
   const missed = await listenAs(student, campus.url);
   const unaffected = await listenAs(await campus.newStudent(), campus.url);
-  await cutListenConnections();
   await campus.staff.assess(student, course);
+  await cutListenConnections();
   await expect.poll(() => missed.events).toContainEqual({ type: 'resync' });
   expect(unaffected.events).not.toContainEqual({ type: 'resync' });
 });

@@ -32,18 +32,26 @@ function quietNow() {
   return { start: shiftClockTime(now, -60), end: shiftClockTime(now, 60), timeZone: 'UTC' };
 }
 
-test('a grade push names the course and not the grade', async () => {
+test('a grade push names the course', async () => {
   const { id } = await grade();
   expect(await pushesTo()).toMatchObject([
     { title: 'New grade', message: 'Anatomy', data: { body: { kind: 'grade', id } } },
   ]);
 });
 
-test('a mail push names the sender and none of the text', async () => {
+test('a mail push names the sender', async () => {
   await campus.staff.writeTo(student, { counterpart: 'tutor', courseId: course.id });
   expect(await pushesTo()).toMatchObject([
     { title: 'New campus mail', message: 'Your tutor · Anatomy' },
   ]);
+});
+
+test("no push holds a grade or a mail's text", async () => {
+  await grade({ grade: 5.67 });
+  await campus.staff.writeTo(student, { subject: 'Private', bodies: ['Private'] });
+  const pushes = await pushesTo();
+  expect(pushes).toHaveLength(2);
+  expect(JSON.stringify(pushes)).not.toMatch(/5\.67|Private/);
 });
 
 test("a push is worded in the phone's language", async () => {

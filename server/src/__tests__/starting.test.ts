@@ -1,7 +1,9 @@
-import { expect, test } from 'vitest';
+import Fastify from 'fastify';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { devEnvironment } from '../../../dev/server';
 import { migrate } from '../database/migrate';
+import { listen } from '../http/listen';
 import { readSettings } from '../settings';
 
 const COMPLETE = {
@@ -43,5 +45,14 @@ test('half of the S3 settings names the other half', () => {
 test('an unreachable database is explained with what to set', async () => {
   await expect(migrate('postgres://127.0.0.1:1/none')).rejects.toThrow(
     /^Cannot reach .* DATABASE_URL/
+  );
+});
+
+test('a taken port is explained in one sentence', async () => {
+  const holder = Fastify();
+  onTestFinished(() => holder.close());
+  const { port } = new URL(await listen(holder, '127.0.0.1', 0));
+  await expect(listen(Fastify(), '127.0.0.1', Number(port))).rejects.toThrow(
+    `Port ${port} is already in use`
   );
 });
