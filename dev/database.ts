@@ -47,5 +47,7 @@ export async function ensureDatabase(name: string): Promise<string> {
 }
 
 export function dropDatabase(name: string): Promise<void> {
-  return administer(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+  const drop = `drop database if exists ${pg.escapeIdentifier(name)}`;
+  // An ordinary user may not force out an autovacuum worker, which a plain drop asks to leave.
+  return administer(`${drop} with (force)`).catch(() => administer(drop));
 }
